@@ -1,0 +1,41 @@
+/** Packages that ship syntax Jest can't run as it is. */
+const NEEDS_BABEL = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NEEDS_BABEL.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/dev/testing/seedProperties.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+    },
+  ],
+};

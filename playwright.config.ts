@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = process.env.PREVIEW_PORT ?? '8123';
+const url = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: url,
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
+    url,
+    timeout: 180_000,
+    reuseExistingServer: !process.env.CI,
+  },
+});
