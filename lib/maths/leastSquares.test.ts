@@ -1,0 +1,20 @@
+import { LeastSquares } from './leastSquares';
+
+test('recovers the line through exact points', () => {
+  const fit = new LeastSquares(2);
+  [0, 1, 2, 5].forEach((x) => fit.addEquation([1, x], 3 - 2 * x));
+  expect(fit.solve()).toEqual([expect.closeTo(3, 9), expect.closeTo(-2, 9)]);
+});
+
+test('a held value and an equation share the answer by their weights', () => {
+  const fit = new LeastSquares(1);
+  fit.addEquation([1], 10, 3);
+  fit.holdNear(0, 2, 1);
+  expect(fit.solve()).toEqual([8]);
+});
+
+test('has no answer while an unknown is free', () => {
+  const fit = new LeastSquares(2);
+  fit.addEquation([1, 0], 4);
+  expect(fit.solve()).toBeNull();
+});

@@ -1,0 +1,34 @@
+import type { Billing } from './billing';
+
+/** The part of AsyncStorage that the app uses. Any call may reject. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export type HapticCue = 'tick' | 'success' | 'failure';
+
+export interface Device {
+  platform: 'ios' | 'android';
+  /** ISO 3166 code of the phone's region. */
+  regionCode: string | null;
+  isForeground(): boolean;
+  /** Returns the function that stops listening. */
+  onForegroundChange(listener: () => void): () => void;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): () => void;
+  playHaptic(cue: HapticCue): void;
+  /** Opens this app's page in the system's Settings. */
+  openSettings(): void;
+}
+
+/** Everything outside the app's own code. An entry point hands it in. */
+export interface Services {
+  now(): Date;
+  newId(): string;
+  storage: KeyValueStorage;
+  device: Device;
+  billing: Billing;
+}
