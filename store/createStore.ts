@@ -1,0 +1,48 @@
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '@/types/services';
+import { calibrationSlice } from './calibration';
+import { guesses, putts, reads, rounds, speeds, tries } from './collections';
+import { entitlementSlice } from './entitlement';
+import { samplesSlice } from './samples';
+import { settingsSlice } from './settings';
+
+const reducer = combineReducers({
+  reads: reads.reducer,
+  samples: samplesSlice.reducer,
+  rounds: rounds.reducer,
+  putts: putts.reducer,
+  speeds: speeds.reducer,
+  tries: tries.reducer,
+  guesses: guesses.reducer,
+  settings: settingsSlice.reducer,
+  calibration: calibrationSlice.reducer,
+  entitlement: entitlementSlice.reducer,
+});
+
+/** What thunks are handed as their third argument. */
+export type StoreServices = Pick<Services, 'now' | 'newId' | 'storage' | 'billing'>;
+
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, StoreServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, StoreServices, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+export function createStore(services: StoreServices): AppStore {
+  return configureStore({
+    reducer,
+    // The two development checks walk the whole state on every action, which a long history makes slow.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
