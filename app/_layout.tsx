@@ -1,0 +1,4 @@
+export { AppStack as default } from '@/components/app/AppStack';
+
+/** Home stays beneath whatever a link opens, so there is always a way back. */
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PALETTES, SPACE } from '@/components/ui/theme';
+import { Root } from '@/Root';
+import { createStore } from '@/store/createStore';
+import { DevPanel } from './panel/DevPanel';
+import { createStandIns } from './standIns';
+import { browserStorage } from './storage.browser';
+
+const WIDEST_PHONE = 430;
+
+/** The app at a phone's width, with the dev panel beside it, or below it in a narrow window. */
+export function InBrowser(): ReactNode {
+  const [standIns] = useState(() => createStandIns(browserStorage));
+  const [store] = useState(() => createStore(standIns));
+  const { width, height } = useWindowDimensions();
+  return (
+    <ScrollView style={styles.desk} contentContainerStyle={styles.layout}>
+      <View testID="phone" style={[styles.phone, { width: Math.min(width, WIDEST_PHONE), height }]}>
+        <Root services={standIns} store={store} />
+      </View>
+      <View testID="dev-panel" style={[styles.panel, { height }]}>
+        <DevPanel standIns={standIns} store={store} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { backgroundColor: PALETTES.dark.border },
+  layout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.section,
+  },
+  phone: { overflow: 'hidden' },
+  panel: { width: 320 },
+});

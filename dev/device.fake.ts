@@ -1,0 +1,34 @@
+import type { Device, HapticCue } from '@/types/services';
+
+/** A phone's system that records what the app asks of it. */
+export class FakeDevice implements Device {
+  platform: Device['platform'] = 'ios';
+  regionCode: string | null = 'SE';
+  readonly haptics: HapticCue[] = [];
+  settingsOpenedCount = 0;
+  wakeLockCount = 0;
+
+  private isInFront = true;
+  private readonly listeners = new Set<() => void>();
+
+  isForeground = (): boolean => this.isInFront;
+
+  onForegroundChange = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  setForeground(isInFront: boolean): void {
+    this.isInFront = isInFront;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  keepAwake = (): (() => void) => {
+    this.wakeLockCount++;
+    return () => void this.wakeLockCount--;
+  };
+
+  playHaptic = (cue: HapticCue): void => void this.haptics.push(cue);
+
+  openSettings = (): void => void this.settingsOpenedCount++;
+}

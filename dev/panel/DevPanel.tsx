@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { FixedScheme, SPACE } from '@/components/ui/theme';
+import type { AppStore } from '@/store/createStore';
+import type { StandIns } from '../standIns';
+import { DeviceSection } from './DeviceSection';
+
+interface Props {
+  standIns: StandIns;
+  store: AppStore;
+}
+
+export function DevPanel({ standIns }: Props): ReactNode {
+  return (
+    <FixedScheme value="dark">
+      <ScrollView contentContainerStyle={styles.panel}>
+        <Text role="heading" variant="smallFigure">
+          Dev panel
+        </Text>
+        <DeviceSection device={standIns.device} />
+      </ScrollView>
+    </FixedScheme>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: SPACE.gap, padding: SPACE.gap } });

@@ -1,0 +1,20 @@
+import type { KeyValueStorage, Services } from '@/types/services';
+import { FakeBilling } from './billing.fake';
+import { FakeDevice } from './device.fake';
+
+/** The services, with the controls that the dev panel and the tests reach for. */
+export interface StandIns extends Services {
+  device: FakeDevice;
+  billing: FakeBilling;
+}
+
+export function createStandIns(storage: KeyValueStorage): StandIns {
+  const now = (): Date => new Date();
+  return {
+    now,
+    newId: () => crypto.randomUUID(),
+    storage,
+    device: new FakeDevice(),
+    billing: new FakeBilling(now),
+  };
+}

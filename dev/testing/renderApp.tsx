@@ -1,0 +1,56 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Providers } from '@/components/app/Providers';
+import { createStore } from '@/store/createStore';
+import { DEFAULT_SETTINGS } from '@/store/settings';
+import { dataLoaded } from '@/store/storedData';
+import { createStandIns } from '../standIns';
+import { FakeStorage } from '../storage.fake';
+
+// The router's test library mocks Reanimated, and its mock lacks these.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useReducedMotion: () => false,
+  ReducedMotionConfig: () => null,
+});
+
+/**
+ * Opens the whole app at `url` on stand-ins, past the intro and under fake timers.
+ * `stored` is what the phone already holds, and `prepare` sets the stand-ins up before launch.
+ */
+export async function renderApp({
+  url = '/',
+  stored = {},
+  isPaid = false,
+  prepare = (_standIns) => {},
+} = {}) {
+  const standIns = createStandIns(new FakeStorage());
+  standIns.billing.account = isPaid ? 'active' : 'none';
+  prepare(standIns);
+  const store = createStore(standIns);
+  store.dispatch(
+    dataLoaded({
+      entitlement: { active: isPaid, trialEndsAt: null, checkedAt: standIns.now().toISOString() },
+      ...stored,
+      settings: { ...DEFAULT_SETTINGS, hasSeenIntro: true, ...stored.settings },
+    }),
+  );
+  renderRouter('app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <Providers services={standIns} store={store}>
+        {children}
+      </Providers>
+    ),
+  });
+  await pass(0);
+  return { standIns, store };
+}
+
+/** Lets time pass, and whatever was waiting on it happen. */
+export async function pass(seconds) {
+  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass(0);
+}

@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '@/types/services';
+import { billing } from './billing';
+import { device } from './device';
+
+export const phoneServices: Services = {
+  now: () => new Date(),
+  newId: randomUUID,
+  storage: AsyncStorage,
+  device,
+  billing,
+};
