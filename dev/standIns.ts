@@ -16,5 +16,6 @@ export function createStandIns(storage: KeyValueStorage): StandIns {
     storage,
     device: new FakeDevice(),
     billing: new FakeBilling(now),
+    motion: { requestAccess: async () => 'absent', subscribe: () => () => {} },
   };
 }

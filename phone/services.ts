@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '@/types/services';
 import { billing } from './billing';
 import { device } from './device';
+import { motion } from './motion';
 
 export const phoneServices: Services = {
   now: () => new Date(),
@@ -10,4 +11,5 @@ export const phoneServices: Services = {
   storage: AsyncStorage,
   device,
   billing,
+  motion,
 };

@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { MotionService } from './motion';
 
 /** The part of AsyncStorage that the app uses. Any call may reject. */
 export interface KeyValueStorage {
@@ -31,4 +32,5 @@ export interface Services {
   storage: KeyValueStorage;
   device: Device;
   billing: Billing;
+  motion: MotionService;
 }

@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useServices } from '@/components/app/services';
+import { useIsInView } from './useIsInView';
+
+/** Stops the phone from locking while the calling screen is in view. */
+export function useKeepAwake(): void {
+  const { device } = useServices();
+  const isInView = useIsInView();
+  useEffect(() => {
+    if (isInView) return device.keepAwake();
+  }, [device, isInView]);
+}

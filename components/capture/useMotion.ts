@@ -1,0 +1,38 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '@/components/app/services';
+import type { MotionSample } from '@/types/motion';
+import { startMotion, type SensorProblem } from './startMotion';
+import { useIsInView } from './useIsInView';
+
+export type MotionProblem = SensorProblem | 'interrupted';
+
+interface Options {
+  /** Called up to 200 times a second, so it should set state only when a step changes. */
+  onSample: (sample: MotionSample) => void;
+  /** True while a gap in the samples would spoil a measurement. Otherwise they simply resume. */
+  isMidCapture?: boolean;
+}
+
+interface Motion {
+  /** The sensors stay off from a problem until `retry`. */
+  problem: MotionProblem | null;
+  retry: () => void;
+}
+
+/** Runs the motion sensors while the calling screen is in view. */
+export function useMotion({ onSample, isMidCapture = false }: Options): Motion {
+  const { motion } = useServices();
+  const isInView = useIsInView();
+  const [problem, setProblem] = useState<MotionProblem | null>(null);
+  const takeSample = useEffectEvent(onSample);
+
+  if (isMidCapture && !isInView && problem === null) setProblem('interrupted');
+
+  useEffect(() => {
+    if (!isInView || problem !== null) return;
+    return startMotion(motion, (sample) => takeSample(sample), setProblem);
+  }, [isInView, motion, problem]);
+
+  const retry = useCallback(() => setProblem(null), []);
+  return { problem, retry };
+}
