@@ -1,11 +1,13 @@
 import type { KeyValueStorage, Services } from '@/types/services';
 import { FakeBilling } from './billing.fake';
 import { FakeDevice } from './device.fake';
+import { FakeSharing } from './sharing.fake';
 
 /** The services, with the controls that the dev panel and the tests reach for. */
 export interface StandIns extends Services {
   device: FakeDevice;
   billing: FakeBilling;
+  sharing: FakeSharing;
 }
 
 export function createStandIns(storage: KeyValueStorage): StandIns {
@@ -16,6 +18,7 @@ export function createStandIns(storage: KeyValueStorage): StandIns {
     storage,
     device: new FakeDevice(),
     billing: new FakeBilling(now),
+    sharing: new FakeSharing(),
     motion: { requestAccess: async () => 'absent', subscribe: () => () => {} },
   };
 }

@@ -4,6 +4,7 @@ import type { Services } from '@/types/services';
 import { billing } from './billing';
 import { device } from './device';
 import { motion } from './motion';
+import { sharing } from './sharing';
 
 export const phoneServices: Services = {
   now: () => new Date(),
@@ -11,5 +12,6 @@ export const phoneServices: Services = {
   storage: AsyncStorage,
   device,
   billing,
+  sharing,
   motion,
 };

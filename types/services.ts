@@ -1,5 +1,6 @@
 import type { Billing } from './billing';
 import type { MotionService } from './motion';
+import type { Sharing } from './sharing';
 
 /** The part of AsyncStorage that the app uses. Any call may reject. */
 export interface KeyValueStorage {
@@ -32,5 +33,6 @@ export interface Services {
   storage: KeyValueStorage;
   device: Device;
   billing: Billing;
+  sharing: Sharing;
   motion: MotionService;
 }

@@ -5,6 +5,7 @@ import { FixedScheme, SPACE } from '@/components/ui/theme';
 import type { AppStore } from '@/store/createStore';
 import type { StandIns } from '../standIns';
 import { DeviceSection } from './DeviceSection';
+import { SharingSection } from './SharingSection';
 
 interface Props {
   standIns: StandIns;
@@ -19,6 +20,7 @@ export function DevPanel({ standIns }: Props): ReactNode {
           Dev panel
         </Text>
         <DeviceSection device={standIns.device} />
+        <SharingSection sharing={standIns.sharing} />
       </ScrollView>
     </FixedScheme>
   );
