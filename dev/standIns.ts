@@ -20,5 +20,6 @@ export function createStandIns(storage: KeyValueStorage): StandIns {
     billing: new FakeBilling(now),
     sharing: new FakeSharing(),
     motion: { requestAccess: async () => 'absent', subscribe: () => () => {} },
+    camera: { requestAccess: async () => 'absent', View: () => null },
   };
 }

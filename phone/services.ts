@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '@/types/services';
 import { billing } from './billing';
+import { camera } from './camera';
 import { device } from './device';
 import { motion } from './motion';
 import { sharing } from './sharing';
@@ -14,4 +15,5 @@ export const phoneServices: Services = {
   billing,
   sharing,
   motion,
+  camera,
 };

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Size } from './geometry';
 
 /** A pinhole camera, in pixels of the frame it came with. */
 export interface Intrinsics {
@@ -50,6 +51,8 @@ export interface CameraViewProps<State, Findings> {
   /** Another job, or a remount, starts from fresh state. Without one the view is a plain preview. */
   job?: FrameJob<State, Findings>;
   onReport?: (report: FrameReport<Findings>) => void;
+  /** Landscape, and 1280 × 720 unless given. The camera delivers the nearest size that it has. */
+  frameSize?: Size;
   isFocusLocked?: boolean;
   onError: (error: Error) => void;
 }
@@ -57,7 +60,7 @@ export interface CameraViewProps<State, Findings> {
 export type CameraAccess = 'granted' | 'denied' | 'absent';
 
 export interface CameraService {
-  /** Shows the system's prompt if it may still be shown. */
+  /** Shows the system's prompt at most once a launch, so it is safe to call again as a check. */
   requestAccess(): Promise<CameraAccess>;
   /** The back camera, covering its parent. It runs for as long as it is mounted. */
   View: <State, Findings>(props: CameraViewProps<State, Findings>) => ReactNode;

@@ -1,4 +1,5 @@
 import type { Billing } from './billing';
+import type { CameraService } from './camera';
 import type { MotionService } from './motion';
 import type { Sharing } from './sharing';
 
@@ -35,4 +36,5 @@ export interface Services {
   billing: Billing;
   sharing: Sharing;
   motion: MotionService;
+  camera: CameraService;
 }

@@ -2,7 +2,8 @@
  * Between pixels of a frame and points of the preview, whose origin is its top left corner.
  *
  * The preview turns the landscape frame a quarter turn clockwise, scales it until it covers the view
- * and crops what is left over equally from both sides.
+ * and crops what is left over equally from both sides. Android may preview 16:9 while it delivers
+ * 4:3. The two share their long side, so they agree in any view at least as tall as 16:9.
  */
 import type { Point, Size } from '@/types/geometry';
 

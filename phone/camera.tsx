@@ -1,0 +1,95 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  getDefaultCameraDevice,
+  useFrameOutput,
+  VisionCamera,
+  type CameraRef,
+  type Constraint,
+  type FocusOptions,
+  type InterruptionReason,
+} from 'react-native-vision-camera';
+import type { CameraAccess, CameraService, CameraViewProps } from '@/types/camera';
+import type { Size } from '@/types/geometry';
+import { createFrameJobRun } from './frameJobRun';
+
+const USUAL_FRAME_SIZE: Size = { width: 1280, height: 720 };
+
+/** Most wanted first. Digital stabilisation warps the picture, and iOS withholds intrinsics under it. */
+const CONSTRAINTS: Constraint[] = [
+  { videoStabilizationMode: 'off' },
+  { previewStabilizationMode: 'off' },
+  { fps: 30 },
+];
+
+/** Refocusing changes the focal length. Exposure stays free, to follow the golfer into shade. */
+const LOCKED_FOCUS: FocusOptions = { modes: ['AF'], adaptiveness: 'locked', autoResetAfter: null };
+
+let systemPrompt: Promise<boolean> | undefined;
+
+async function requestAccess(): Promise<CameraAccess> {
+  if (!(await getDefaultCameraDevice('back'))) return 'absent';
+  // Android still says this after a first refusal, and would prompt again at the very next check.
+  if (VisionCamera.cameraPermissionStatus === 'not-determined') {
+    systemPrompt ??= VisionCamera.requestCameraPermission();
+    await systemPrompt;
+  }
+  return VisionCamera.cameraPermissionStatus === 'authorized' ? 'granted' : 'denied';
+}
+
+function BackCamera<State, Findings>({
+  job,
+  onReport,
+  frameSize: { width, height } = USUAL_FRAME_SIZE,
+  isFocusLocked,
+  onError,
+}: CameraViewProps<State, Findings>): ReactNode {
+  const cameraRef = useRef<CameraRef>(null);
+  const [hasStarted, setHasStarted] = useState(false);
+
+  const run = useMemo(() => job && createFrameJobRun(job), [job]);
+  useEffect(() => run?.listen({ onReport, onError }), [run, onReport, onError]);
+
+  const frameOutput = useFrameOutput({
+    // The library's sizes are portrait, and a new object would reconfigure the camera.
+    targetResolution: useMemo(() => ({ width: height, height: width }), [width, height]),
+    pixelFormat: 'yuv',
+    enableCameraMatrixDelivery: true,
+    onFrame: run?.onFrame,
+    // Jobs go by each frame's time, so a dropped one needs no warning.
+    onFrameDropped: () => {},
+  });
+
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (!isFocusLocked || !hasStarted || !controller?.device.supportsFocusMetering) return;
+    const centre = VisionCamera.createNormalizedMeteringPoint(0.5, 0.5);
+    // Either call rejects when another overtakes it or the camera closes. Neither spoils a read.
+    controller.focusTo(centre, LOCKED_FOCUS).catch(console.warn);
+    return () => void controller.resetFocus().catch(console.warn);
+  }, [isFocusLocked, hasStarted]);
+
+  function reportInterruption(reason: InterruptionReason): void {
+    if (reason !== 'video-device-not-available-in-background') onError(new Error(reason));
+  }
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device="back"
+      isActive
+      outputs={[frameOutput]}
+      constraints={CONSTRAINTS}
+      resizeMode="cover"
+      orientationSource="interface"
+      allowHapticsAndSystemSoundsPlayback
+      onStarted={() => setHasStarted(true)}
+      onInterruptionStarted={reportInterruption}
+      onError={onError}
+    />
+  );
+}
+
+export const camera: CameraService = { requestAccess, View: BackCamera };
