@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+interface Props {
+  /** The step's name, whatever its wording. */
+  step: string;
+  title: string;
+  detail: string;
+}
+
+/** What the golfer should do now. A screen reader says it as it changes. */
+export function Prompt({ step, title, detail }: Props): ReactNode {
+  useAnnouncement(`${title}. ${detail}`);
+  return (
+    <View testID={`step-${step}`} style={styles.prompt}>
+      <Text role="heading" variant="smallFigure" centred>
+        {title}
+      </Text>
+      <Text centred>{detail}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { gap: 4 } });
