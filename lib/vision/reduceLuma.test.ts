@@ -1,0 +1,43 @@
+import { createReducedLuma, reduceLuma, toFramePx } from './reduceLuma';
+
+/** Brightness is the column, modulo 250. Padding is white, so that reading it would show. */
+function ramp(width: number, height: number, bytesPerRow = width) {
+  const pixels = new Uint8Array(bytesPerRow * height).fill(255);
+  const row = Uint8Array.from({ length: width }, (_, column) => column % 250);
+  for (let y = 0; y < height; y++) pixels.set(row, y * bytesPerRow);
+  return { pixels, width, height, bytesPerRow };
+}
+
+function reduce(frame: ReturnType<typeof ramp>) {
+  const reduced = createReducedLuma(frame);
+  reduceLuma(frame, reduced);
+  return reduced;
+}
+
+test.each([
+  [320, 240, 320, 240],
+  [640, 480, 320, 240],
+  [1280, 720, 426, 240],
+  [1920, 1080, 384, 216],
+])('a %i × %i frame is reduced to %i × %i', (width, height, reducedWidth, reducedHeight) => {
+  expect(createReducedLuma({ width, height })).toMatchObject({
+    width: reducedWidth,
+    height: reducedHeight,
+  });
+});
+
+test.each([
+  [320, 240],
+  [640, 480],
+  [1280, 720],
+  [1280, 960],
+  [1920, 1080],
+])('a pixel reduced from %i × %i shows the place that it maps back to', (width, height) => {
+  const reduced = reduce(ramp(width, height));
+  expect(Math.abs(reduced.pixels[30] - toFramePx(30, reduced))).toBeLessThanOrEqual(0.5);
+});
+
+test('padding at the end of each row changes nothing', () => {
+  const padded = reduce(ramp(640, 480, 704));
+  expect(Buffer.compare(padded.pixels, reduce(ramp(640, 480)).pixels)).toBe(0);
+});
