@@ -10,6 +10,15 @@ const STIMPMETER_SPEED_MPS = 1.83;
 export const SLOWEST_STIMP_FT = 6;
 export const FASTEST_STIMP_FT = 16;
 
+export const SPEED_PRESETS: SpeedPreset[] = ['slow', 'medium', 'fast', 'tour'];
+
+export const PRESET_NAMES: Record<SpeedPreset, string> = {
+  slow: 'Slow',
+  medium: 'Medium',
+  fast: 'Fast',
+  tour: 'Tour',
+};
+
 export const PRESET_STIMP_FT: Record<SpeedPreset, number> = {
   slow: 8,
   medium: 10,
@@ -28,4 +37,9 @@ export function decelerationToStimpFt(decelerationMps2: number): number {
 /** Speeds are shown and saved to the nearest half foot: golfers can't feel less. */
 export function roundStimpFt(stimpFt: number): number {
   return Math.round(stimpFt * 2) / 2;
+}
+
+/** The preset of exactly this speed, if there is one. */
+export function presetOf(stimpFt: number): SpeedPreset | null {
+  return SPEED_PRESETS.find((preset) => PRESET_STIMP_FT[preset] === stimpFt) ?? null;
 }

@@ -1,0 +1,1 @@
+export { SpeedScreen as default } from '@/components/speed/SpeedScreen';

@@ -1,0 +1,26 @@
+import { roundStimpFt } from '@/lib/speed/stimp';
+import type { SpeedMeasurement } from '@/types/speed';
+import { rounds, speeds } from './collections';
+import type { AppThunk } from './createStore';
+import { selectActiveRound } from './rounds';
+import { settingsChanged } from './settings';
+
+export type NewSpeed = Omit<SpeedMeasurement, 'id' | 'createdAt'>;
+
+/** Sets the speed for Home, new reads and the active round. */
+export function speedChosen(stimpFt: number): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(settingsChanged({ currentStimpFt: stimpFt }));
+    const round = selectActiveRound(getState());
+    if (round) dispatch(rounds.saved([{ ...round, stimpFt }]));
+  };
+}
+
+/** Keeps a measurement, to the nearest half foot, and makes it the current speed. */
+export function speedSaved(speed: NewSpeed): AppThunk {
+  return (dispatch, _getState, { newId, now }) => {
+    const stimpFt = roundStimpFt(speed.stimpFt);
+    dispatch(speeds.saved([{ ...speed, stimpFt, id: newId(), createdAt: now().toISOString() }]));
+    dispatch(speedChosen(stimpFt));
+  };
+}
