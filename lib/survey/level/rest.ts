@@ -1,0 +1,46 @@
+/**
+ * A rest is one laying of the phone on the grass. Legs chain rests together, so each has a place and a
+ * heading in the level axes of the chain's first rest. Only differences between rests mean anything.
+ */
+import type { Point, Vector3 } from '@/types/geometry';
+import { turned } from './heading';
+import type { Leg } from './leg';
+
+export interface Pose {
+  placeM: Point;
+  /** Where the top edge points. */
+  headingRad: number;
+  /** The sum of the legs' squared doubts. */
+  varianceM2: number;
+}
+
+export interface Rest extends Pose {
+  /** In the phone's axes, with its own offset still in. */
+  forceMps2: Vector3;
+}
+
+export const FIRST_POSE: Pose = { placeM: { x: 0, y: 0 }, headingRad: 0, varianceM2: 0 };
+
+export function poseAfter(from: Pose, leg: Leg): Pose {
+  const moveM = turned(leg.moveM, from.headingRad);
+  return {
+    placeM: { x: from.placeM.x + moveM.x, y: from.placeM.y + moveM.y },
+    headingRad: from.headingRad + leg.turnRad,
+    varianceM2: from.varianceM2 + leg.doubtM ** 2,
+  };
+}
+
+/** The same rest, as if the chain had begun at the earlier pose `origin`. */
+export function seenFrom(origin: Pose, rest: Rest): Rest {
+  const moveM = { x: rest.placeM.x - origin.placeM.x, y: rest.placeM.y - origin.placeM.y };
+  return {
+    forceMps2: rest.forceMps2,
+    placeM: turned(moveM, -origin.headingRad),
+    headingRad: rest.headingRad - origin.headingRad,
+    varianceM2: rest.varianceM2 - origin.varianceM2,
+  };
+}
+
+export function distanceBetween(a: Pose, b: Pose): number {
+  return Math.hypot(b.placeM.x - a.placeM.x, b.placeM.y - a.placeM.y);
+}
