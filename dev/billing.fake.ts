@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { TRIAL_DAYS } from '@/lib/access/offer';
 import {
   BillingRefused,
   BillingUnavailable,
@@ -7,31 +8,68 @@ import {
 } from '@/types/billing';
 
 const SLOW_MS = 3000;
-const TRIAL_DAYS = 7;
+
+export type Account = 'none' | 'active' | 'trial' | 'expired';
+
+type Switches = Pick<
+  FakeBilling,
+  'account' | 'trialEndsAt' | 'isSlow' | 'isOffline' | 'isRefusing'
+>;
 
 /** A store that lives in memory. */
 export class FakeBilling implements Billing {
-  account: 'none' | 'active' | 'trial' | 'expired' = 'none';
+  account: Account = 'none';
+  /** Null until a trial is first reported, when its week begins. */
+  trialEndsAt: string | null = null;
   isSlow = false;
   isOffline = false;
   isRefusing = false;
 
+  private readonly listeners = new Set<() => void>();
+
   constructor(private readonly now: () => Date) {}
 
-  getEntitlement = (): Promise<BillingAnswer> => this.answer();
-  restore = (): Promise<BillingAnswer> => this.answer();
-  startTrial = (): Promise<BillingAnswer> => this.answer('trial');
-  purchase = (): Promise<BillingAnswer> => this.answer('active');
+  getEntitlement = (): Promise<BillingAnswer> => this.deliver(this.report());
+  restore = (): Promise<BillingAnswer> => this.deliver(this.report());
+  startTrial = (): Promise<BillingAnswer> => this.sell('trial');
+  purchase = (): Promise<BillingAnswer> => this.sell('active');
 
-  private async answer(bought?: 'trial' | 'active'): Promise<BillingAnswer> {
+  set(switches: Partial<Switches>): void {
+    Object.assign(this, switches);
+    this.listeners.forEach((listener) => listener());
+  }
+
+  onChange = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  private report(): BillingAnswer {
+    if (this.account === 'expired') {
+      return { active: false, trialEndsAt: addDays(this.now(), -1).toISOString() };
+    }
+    if (this.account !== 'trial') return { active: this.account === 'active', trialEndsAt: null };
+    const trialEndsAt = this.trialEndsAt ?? addDays(this.now(), TRIAL_DAYS).toISOString();
+    this.set({ trialEndsAt });
+    return { active: this.now() < new Date(trialEndsAt), trialEndsAt };
+  }
+
+  private async reachStore(): Promise<void> {
     if (this.isSlow) await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
     if (this.isOffline) throw new BillingUnavailable();
-    if (bought && this.isRefusing) throw new BillingRefused();
-    this.account = bought ?? this.account;
-    const daysLeft = { none: null, active: null, trial: TRIAL_DAYS, expired: -1 }[this.account];
-    return {
-      active: this.account === 'active' || this.account === 'trial',
-      trialEndsAt: daysLeft === null ? null : addDays(this.now(), daysLeft).toISOString(),
-    };
+  }
+
+  /** A slow answer is as old as its question. */
+  private async deliver(answer: BillingAnswer): Promise<BillingAnswer> {
+    await this.reachStore();
+    return answer;
+  }
+
+  private async sell(account: 'trial' | 'active'): Promise<BillingAnswer> {
+    await this.reachStore();
+    const isSecondTrial = account === 'trial' && this.account === 'expired';
+    if (this.isRefusing || isSecondTrial) throw new BillingRefused();
+    this.set({ account });
+    return this.report();
   }
 }
