@@ -5,13 +5,18 @@ import { Root } from '@/Root';
 import { createStore } from '@/store/createStore';
 import { DevPanel } from './panel/DevPanel';
 import { createStandIns } from './standIns';
-import { browserStorage } from './storage.browser';
+import { BrowserStorage, keepAcrossReloads } from './storage.browser';
 
 const WIDEST_PHONE = 430;
 
 /** The app at a phone's width, with the dev panel beside it, or below it in a narrow window. */
 export function InBrowser(): ReactNode {
-  const [standIns] = useState(() => createStandIns(browserStorage));
+  const [storage] = useState(() => new BrowserStorage());
+  const [standIns] = useState(() => {
+    const created = createStandIns(storage);
+    keepAcrossReloads(created.billing);
+    return created;
+  });
   const [store] = useState(() => createStore(standIns));
   const { width, height } = useWindowDimensions();
   return (
@@ -20,7 +25,7 @@ export function InBrowser(): ReactNode {
         <Root services={standIns} store={store} />
       </View>
       <View testID="dev-panel" style={[styles.panel, { height }]}>
-        <DevPanel standIns={standIns} store={store} />
+        <DevPanel standIns={standIns} storage={storage} store={store} />
       </View>
     </ScrollView>
   );

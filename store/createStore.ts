@@ -10,6 +10,9 @@ import type { Services } from '@/types/services';
 import { calibrationSlice } from './calibration';
 import { guesses, putts, reads, rounds, speeds, tries } from './collections';
 import { entitlementSlice } from './entitlement';
+import { Archive } from './persistence/Archive';
+import { storageStatusSlice } from './persistence/status';
+import { saveRequested } from './persistence/thunks';
 import { samplesSlice } from './samples';
 import { settingsSlice } from './settings';
 
@@ -24,25 +27,30 @@ const reducer = combineReducers({
   settings: settingsSlice.reducer,
   calibration: calibrationSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  storageStatus: storageStatusSlice.reducer,
 });
 
-/** What thunks are handed as their third argument. */
 export type StoreServices = Pick<Services, 'now' | 'newId' | 'storage' | 'billing'>;
 
+/** What thunks are handed as their third argument. */
+type ThunkServices = StoreServices & { archive: Archive };
+
 export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<AppState, StoreServices, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, AppState, StoreServices, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, ThunkServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, ThunkServices, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 export function createStore(services: StoreServices): AppStore {
-  return configureStore({
+  const store = configureStore({
     reducer,
     // The two development checks walk the whole state on every action, which a long history makes slow.
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, archive: new Archive(services.storage) } },
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
+  store.subscribe(() => void store.dispatch(saveRequested()));
+  return store;
 }

@@ -1,9 +1,10 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { SERIF, usePalette, useScheme } from '@/components/ui/theme';
-import { ToastHost } from '@/components/ui/toast';
+
+/** These rise from below as plain screens, since on iOS a native modal would cover the toasts. */
+const RISING_ROUTES = ['paywall', 'read', 'plumb', 'speed/roll'];
 
 /** The stack around the tabs. Each route names its own title. */
 export function AppStack(): ReactNode {
@@ -20,10 +21,12 @@ export function AppStack(): ReactNode {
   };
   return (
     <ThemeProvider value={{ ...base, colors }}>
-      <StatusBar style="auto" />
       <Stack
-        screenOptions={{
-          animation: isMotionReduced ? 'none' : 'slide_from_right',
+        screenOptions={({ route }) => ({
+          ...(RISING_ROUTES.includes(route.name)
+            ? { animation: 'slide_from_bottom', headerShown: false }
+            : { animation: 'slide_from_right' }),
+          ...(isMotionReduced && { animation: 'none' }),
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
           headerTintColor: palette.accent,
@@ -34,11 +37,10 @@ export function AppStack(): ReactNode {
             fontSize: 20,
             fontWeight: '700',
           },
-        }}
+        })}
       >
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Home' }} />
       </Stack>
-      <ToastHost />
     </ThemeProvider>
   );
 }

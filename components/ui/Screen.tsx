@@ -1,5 +1,5 @@
-import { useHeaderHeight } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from './theme';
@@ -18,7 +18,7 @@ interface Props {
 export function Screen({ frame, scrolls = true, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const headerHeight = useHeaderHeight();
+  const headerHeight = useContext(HeaderHeightContext);
   const clearance = {
     paddingTop: frame === 'header' ? 0 : insets.top,
     paddingBottom: frame === 'tab' ? 0 : insets.bottom,

@@ -4,15 +4,19 @@ import { Text } from '@/components/ui/Text';
 import { FixedScheme, SPACE } from '@/components/ui/theme';
 import type { AppStore } from '@/store/createStore';
 import type { StandIns } from '../standIns';
+import type { BrowserStorage } from '../storage.browser';
+import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
 import { SharingSection } from './SharingSection';
+import { StorageSection } from './StorageSection';
 
 interface Props {
   standIns: StandIns;
+  storage: BrowserStorage;
   store: AppStore;
 }
 
-export function DevPanel({ standIns }: Props): ReactNode {
+export function DevPanel({ standIns, storage, store }: Props): ReactNode {
   return (
     <FixedScheme value="dark">
       <ScrollView contentContainerStyle={styles.panel}>
@@ -20,6 +24,8 @@ export function DevPanel({ standIns }: Props): ReactNode {
           Dev panel
         </Text>
         <DeviceSection device={standIns.device} />
+        <BillingSection billing={standIns.billing} store={store} />
+        <StorageSection storage={storage} />
         <SharingSection sharing={standIns.sharing} />
       </ScrollView>
     </FixedScheme>

@@ -2,9 +2,8 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Providers } from '@/components/app/Providers';
 import { createStore } from '@/store/createStore';
 import { DEFAULT_SETTINGS } from '@/store/settings';
-import { dataLoaded } from '@/store/storedData';
+import { storageHolding } from '../launchStore';
 import { createStandIns } from '../standIns';
-import { FakeStorage } from '../storage.fake';
 
 // The router's test library mocks Reanimated, and its mock lacks these.
 Object.assign(jest.requireMock('react-native-reanimated'), {
@@ -22,17 +21,25 @@ export async function renderApp({
   isPaid = false,
   prepare = (_standIns) => {},
 } = {}) {
-  const standIns = createStandIns(new FakeStorage());
+  const storage = await storageHolding({
+    entitlement: { active: isPaid, trialEndsAt: null, checkedAt: new Date().toISOString() },
+    ...stored,
+    settings: { ...DEFAULT_SETTINGS, hasSeenIntro: true, ...stored.settings },
+  });
+  const standIns = createStandIns(storage);
   standIns.billing.account = isPaid ? 'active' : 'none';
   prepare(standIns);
+  return launch(standIns, url);
+}
+
+/** Kills the app and opens it again on the same phone. */
+export function relaunchApp(standIns, url = '/') {
+  screen.unmount();
+  return launch(standIns, url);
+}
+
+async function launch(standIns, url) {
   const store = createStore(standIns);
-  store.dispatch(
-    dataLoaded({
-      entitlement: { active: isPaid, trialEndsAt: null, checkedAt: standIns.now().toISOString() },
-      ...stored,
-      settings: { ...DEFAULT_SETTINGS, hasSeenIntro: true, ...stored.settings },
-    }),
-  );
   renderRouter('app', {
     initialUrl: url,
     wrapper: ({ children }) => (
