@@ -27,6 +27,7 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       setupFiles: ['<rootDir>/dev/testing/seedProperties.ts'],
     },
     {
@@ -34,6 +35,7 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
+      transform: { '\\.mjs$': 'babel-jest' },
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     },
