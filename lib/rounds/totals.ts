@@ -16,12 +16,16 @@ export interface RoundTotals {
   sg: number;
 }
 
+export function totalStrokesGained(putts: Putt[]): number {
+  return putts.reduce((total, { sg }) => total + sg, 0);
+}
+
 export function roundTotals({ round, putts }: Scorecard): RoundTotals {
   return {
     holeCount: new Set([...putts, ...round.holeEndings].map(({ hole }) => hole)).size,
     puttCount: putts.length,
     threePuttCount: putts.filter(({ seq }) => seq === 3).length,
-    sg: putts.reduce((total, { sg }) => total + sg, 0),
+    sg: totalStrokesGained(putts),
   };
 }
 
