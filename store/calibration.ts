@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Calibration } from '@/types/calibration';
 import { dataErased, dataLoaded } from './storedData';
 
-export const UNCALIBRATED: Calibration = { level: null };
+export const UNCALIBRATED: Calibration = { level: null, walk: null };
 
 export const calibrationSlice = createSlice({
   name: 'calibration',

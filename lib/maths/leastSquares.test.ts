@@ -18,3 +18,16 @@ test('has no answer while an unknown is free', () => {
   fit.addEquation([1, 0], 4);
   expect(fit.solve()).toBeNull();
 });
+
+test('lines with their own heights share one slope', () => {
+  const shared = new LeastSquares(1);
+  for (const { height, slope } of [
+    { height: 10, slope: 1 },
+    { height: -4, slope: 3 },
+  ]) {
+    const line = new LeastSquares(2);
+    [1, 2, 3].forEach((x) => line.addEquation([1, x], height + slope * x));
+    shared.absorb(line);
+  }
+  expect(shared.solve()).toEqual([expect.closeTo(2, 9)]);
+});

@@ -31,6 +31,29 @@ export class LeastSquares {
     this.moments[unknown] += weight * value;
   }
 
+  /**
+   * Takes in what another fit says about this one's unknowns, which must be its last. Its earlier
+   * unknowns are its own: they are eliminated, as if at their best values. That uses the other up.
+   */
+  absorb({ products, moments, unknownCount }: LeastSquares): void {
+    const ownCount = unknownCount - this.unknownCount;
+    for (let own = 0; own < ownCount; own++) {
+      for (let row = own + 1; row < unknownCount; row++) {
+        const share = products[row][own] / products[own][own];
+        for (let column = own + 1; column <= row; column++) {
+          products[row][column] -= share * products[column][own];
+        }
+        moments[row] -= share * moments[own];
+      }
+    }
+    for (let row = 0; row < this.unknownCount; row++) {
+      for (let column = 0; column <= row; column++) {
+        this.products[row][column] += products[ownCount + row][ownCount + column];
+      }
+      this.moments[row] += moments[ownCount + row];
+    }
+  }
+
   /** Null where the equations don't fix every unknown. */
   solve(): number[] | null {
     const symmetric = this.products.map((rowProducts, row) =>
