@@ -59,13 +59,10 @@ export class LevelCapture {
     this.sinceTapS += sample.timeS - (this.nowS ?? sample.timeS);
     this.nowS = sample.timeS;
 
-    const { phone } = this.state;
     const event = this.tracker.take(sample);
-    if (event?.kind === 'rested') this.takeRest(event.rest);
-    else if (event?.kind === 'faceDown') this.fail('faceDown');
-    else if (event?.kind === 'lost' && this.rests.length > 0) this.fail(event.cause);
-    else if (event && phone === 'taken') this.show({ phone: 'free' });
-    else if (phone === 'awaited' && this.sinceTapS > SETTLE_LIMIT_S) this.fail('neverSettled');
+    const isOverdue = this.state.phone === 'awaited' && this.sinceTapS > SETTLE_LIMIT_S;
+    if (event) this.takeEvent(event);
+    else if (isOverdue) this.fail('neverSettled');
   }
 
   /** Says that the phone is at the ball or the cup, or is about to be laid there. */
@@ -75,6 +72,17 @@ export class LevelCapture {
     this.sinceTapS = 0;
     this.show({ phone: 'awaited' });
     if (this.tracker.current) this.takeRest(this.tracker.current);
+  }
+
+  private takeEvent(event: RestEvent): void {
+    if (event.kind === 'rested') return this.takeRest(event.rest);
+    if (event.kind === 'faceDown') return this.fail('faceDown');
+    if (event.kind === 'lost') {
+      // With no rest to lose, the golfer may take their time. But calibration has no tap to time from.
+      const isStuck = this.state.step === 'calibrate' && event.cause === 'neverSettled';
+      if (this.rests.length > 0 || isStuck) return this.fail(event.cause);
+    }
+    if (this.state.phone === 'taken') this.show({ phone: 'free' });
   }
 
   private takeRest(rest: Rest): void {

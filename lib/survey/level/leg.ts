@@ -86,6 +86,7 @@ function distanceAlong(axis: number, moments: Moment[], resting: Moment[]): numb
 
 /** Null where the rests hold too few samples to show the drift. */
 export function measureLeg({ restBefore, carried, restAfter }: LegSamples): Leg | null {
+  if (restBefore.length === 0 || restAfter.length === 0) return null;
   const samples = [...restBefore, ...carried, ...restAfter];
   const moments = integrate(samples, attitudeAtRest(meanForce(restBefore)));
   const resting = [...moments.slice(0, restBefore.length), ...moments.slice(-restAfter.length)];
