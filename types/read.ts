@@ -80,3 +80,8 @@ export interface PuttSolution extends Pick<
   /** The mean steepness along the line, whichever way it leans. */
   meanGradePct: number;
 }
+
+export interface SolvedPutt {
+  survey: Survey;
+  solution: PuttSolution;
+}
