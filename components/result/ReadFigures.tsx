@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUnits } from '@/components/app/useUnits';
+import { FigureTile } from '@/components/ui/FigureTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { formatDistance, formatOffset } from '@/lib/format/distance';
+import {
+  aimHeadline,
+  aimRangeWords,
+  hillWords,
+  isTooCloseToCall,
+  overrunWarning,
+  playsAsWords,
+  readSentence,
+} from '@/lib/format/readWords';
+import type { PuttSolution } from '@/types/read';
+
+/** The aim as the one large figure, over the rest of the read. A screen reader hears one sentence. */
+export function ReadFigures({ solution }: { solution: PuttSolution }): ReactNode {
+  const units = useUnits();
+  const sentence = readSentence(solution, units);
+  const warning = overrunWarning(solution, units);
+  const isDoubtful = isTooCloseToCall(solution);
+  const { breakCm, breakDir, lengthM, playsAsM, riseM } = solution;
+  useAnnouncement(sentence);
+
+  return (
+    <View accessible aria-label={sentence} style={styles.figures}>
+      <View>
+        <Text variant="caps" tone="secondary" centred>
+          {isDoubtful || breakDir === 'straight' ? 'Aim' : `Aim · breaks ${breakDir}`}
+        </Text>
+        <Text variant={isDoubtful ? 'figure' : 'hero'} tone="accent" centred>
+          {aimHeadline(solution, units)}
+        </Text>
+        <Text variant="hint" tone="secondary" centred>
+          {aimRangeWords(solution, units)}
+        </Text>
+      </View>
+      <Row>
+        <FigureTile
+          size="small"
+          label="Break"
+          figure={formatOffset(breakCm, units)}
+          caption={formatOffset(breakCm, units === 'm' ? 'ft' : 'm')}
+        />
+        <FigureTile
+          size="small"
+          label="Plays as"
+          figure={playsAsWords(playsAsM, units)}
+          caption={`${formatDistance(lengthM, units)} putt`}
+        />
+        <FigureTile
+          size="small"
+          label="Slope"
+          figure={hillWords(solution)}
+          caption={`${formatOffset(100 * riseM, units)} ${riseM < 0 ? 'fall' : 'rise'}`}
+        />
+      </Row>
+      {warning && (
+        <Text variant="hint" tone="highlight" centred>
+          {warning}.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { gap: SPACE.gap } });

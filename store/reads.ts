@@ -1,0 +1,90 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+import { solvePutt } from '@/lib/putt/solvePutt';
+import type { Read, ReadMethod, SlopeSample, SolvedPutt, Survey, SurveyDoubt } from '@/types/read';
+import { freeReadSpent } from './access';
+import { reads } from './collections';
+import type { AppState, AppThunk } from './createStore';
+import { samplesSaved } from './samples';
+
+/** Remembers its last answer, so that the Result shows what a thunk has just solved at no cost. */
+const solve = lruMemoize(
+  (
+    samples: SlopeSample[],
+    lengthM: number,
+    doubt: SurveyDoubt,
+    stimpFt: number,
+  ): SolvedPutt | null => {
+    const survey = { samples, lengthM, doubt };
+    const solution = solvePutt(survey, stimpFt);
+    return solution && { survey, solution };
+  },
+);
+
+export function selectRead(state: AppState, readId: string): Read | undefined {
+  return state.reads.findLast(({ id }) => id === readId);
+}
+
+/** Null until the read's samples have loaded. */
+export function selectSolvedPutt(state: AppState, read: Read): SolvedPutt | null {
+  const samples = state.samples[read.id];
+  return samples ? solve(samples, read.lengthM, read.doubt, read.stimpFt) : null;
+}
+
+/** Millimetres and thousandths of a percent are finer than any survey, and a third of the size to store. */
+function compact({ s, x, y, z, gradeXPct, gradeYPct }: SlopeSample): SlopeSample {
+  const round = (value: number): number => Math.round(value * 1000) / 1000;
+  return {
+    s: round(s),
+    x: round(x),
+    y: round(y),
+    z: round(z),
+    gradeXPct: round(gradeXPct),
+    gradeYPct: round(gradeYPct),
+  };
+}
+
+type ReadFacts = Pick<Read, 'id' | 'createdAt' | 'method' | 'roundPuttId' | 'plumbDeg'>;
+
+/** Solves a survey and stores it as this read. Stores nothing, and gives null, where no putt drops. */
+export function readSolved(
+  facts: ReadFacts,
+  { samples, lengthM, doubt }: Survey,
+  stimpFt: number,
+): AppThunk<Read | null> {
+  return (dispatch) => {
+    const solved = solve(samples, lengthM, doubt, stimpFt);
+    if (!solved) return null;
+    const { aimOffsetCm, aimRangeCm, breakCm, breakDir, playsAsM } = solved.solution;
+    const figures = {
+      lengthM,
+      doubt,
+      stimpFt,
+      aimOffsetCm,
+      aimRangeCm,
+      breakCm,
+      breakDir,
+      playsAsM,
+    };
+    const read: Read = { ...facts, ...figures, isDemo: false, status: 'computed' };
+    dispatch(samplesSaved({ readId: read.id, samples }));
+    dispatch(reads.saved([read]));
+    return read;
+  };
+}
+
+/** Ends a capture. The read is stored at once, so pocketing the phone loses nothing. */
+export function readComputed(survey: Survey, method: ReadMethod): AppThunk<Read | null> {
+  return (dispatch, getState, { newId, now }) => {
+    const facts = {
+      id: newId(),
+      createdAt: now().toISOString(),
+      method,
+      roundPuttId: null,
+      plumbDeg: null,
+    };
+    const compacted = { ...survey, samples: survey.samples.map(compact) };
+    const read = dispatch(readSolved(facts, compacted, getState().settings.currentStimpFt));
+    if (read) dispatch(freeReadSpent());
+    return read;
+  };
+}
