@@ -13,6 +13,7 @@ import { entitlementSlice } from './entitlement';
 import { Archive } from './persistence/Archive';
 import { storageStatusSlice } from './persistence/status';
 import { saveRequested } from './persistence/thunks';
+import { roundHistorySlice } from './roundHistory';
 import { samplesSlice } from './samples';
 import { settingsSlice } from './settings';
 
@@ -21,6 +22,7 @@ const reducer = combineReducers({
   samples: samplesSlice.reducer,
   rounds: rounds.reducer,
   putts: putts.reducer,
+  roundHistory: roundHistorySlice.reducer,
   speeds: speeds.reducer,
   tries: tries.reducer,
   guesses: guesses.reducer,
