@@ -1,0 +1,1 @@
+export { PastRoundsScreen as default } from '@/components/round/PastRoundsScreen';
