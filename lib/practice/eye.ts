@@ -1,0 +1,93 @@
+/**
+ * How much of the break a golfer sees. A guess sees its aim divided by the read's: 1 is all of the
+ * break, 0.5 is half of it, and below 0 is the wrong side of the cup. Medians keep one wild guess
+ * from speaking for the rest.
+ */
+import { median } from 'simple-statistics';
+import { CUP_RADIUS_M } from '@/lib/constants';
+import { halvesOf } from '@/lib/stats/lists';
+import type { Guess } from '@/types/practice';
+
+export const LEAST_GUESSES = 5;
+
+/** Older guesses show the eye that the golfer used to have. */
+const MOST_GUESSES = 40;
+
+/** Past this share of its aim, a read's own range could hide a golfer who sees only half the break. */
+const WIDEST_RANGE_SHARE = 0.5;
+
+/** A smaller change of error, as a share of the break, is called steady. */
+const LEAST_CHANGE = 0.05;
+
+export interface BreakSeen {
+  guessCount: number;
+  /** Null without a guess. */
+  share: number | null;
+}
+
+interface Accuracy {
+  guessCount: number;
+  /** How far a typical guess was from the read, as a share of the read's aim. */
+  errorShare: number;
+}
+
+export interface Eye {
+  leftToRight: BreakSeen;
+  rightToLeft: BreakSeen;
+  earlier: Accuracy;
+  later: Accuracy;
+  progress: 'improving' | 'steady' | 'slipping';
+}
+
+export type GuessFlaw = 'tooStraight' | 'tooDoubtful';
+
+/** Why a read can't judge a guess, or null where it can. */
+export function flawOf({
+  aimOffsetCm,
+  aimRangeCm,
+}: Pick<Guess, 'aimOffsetCm' | 'aimRangeCm'>): GuessFlaw | null {
+  const aimCm = Math.abs(aimOffsetCm);
+  if (aimCm < 100 * CUP_RADIUS_M) return 'tooStraight';
+  return aimRangeCm > WIDEST_RANGE_SHARE * aimCm ? 'tooDoubtful' : null;
+}
+
+/** The latest guesses whose reads can judge them. Both lists run oldest first. */
+export function judgedGuesses(guesses: Guess[]): Guess[] {
+  return guesses.filter((guess) => flawOf(guess) === null).slice(-MOST_GUESSES);
+}
+
+export function seenShare(guess: Pick<Guess, 'guessOffsetCm' | 'aimOffsetCm'>): number {
+  return guess.guessOffsetCm / guess.aimOffsetCm;
+}
+
+function breakSeenIn(guesses: Guess[]): BreakSeen {
+  const share = guesses.length > 0 ? median(guesses.map(seenShare)) : null;
+  return { guessCount: guesses.length, share };
+}
+
+function accuracyOf(guesses: Guess[]): Accuracy {
+  const errorShare = median(guesses.map((guess) => Math.abs(1 - seenShare(guess))));
+  return { guessCount: guesses.length, errorShare };
+}
+
+function progressOf(earlier: Accuracy, later: Accuracy): Eye['progress'] {
+  const change = later.errorShare - earlier.errorShare;
+  if (Math.abs(change) < LEAST_CHANGE) return 'steady';
+  return change < 0 ? 'improving' : 'slipping';
+}
+
+/** Takes what `judgedGuesses` gives. Null until there are enough. */
+export function eyeOf(judged: Guess[]): Eye | null {
+  if (judged.length < LEAST_GUESSES) return null;
+  const halves = halvesOf(judged);
+  const earlier = accuracyOf(halves.earlier);
+  const later = accuracyOf(halves.later);
+  return {
+    // A putt that breaks from left to right is aimed left of the cup.
+    leftToRight: breakSeenIn(judged.filter(({ aimOffsetCm }) => aimOffsetCm < 0)),
+    rightToLeft: breakSeenIn(judged.filter(({ aimOffsetCm }) => aimOffsetCm > 0)),
+    earlier,
+    later,
+    progress: progressOf(earlier, later),
+  };
+}

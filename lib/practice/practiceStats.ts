@@ -1,0 +1,27 @@
+import { DISTANCE_BANDS } from '@/lib/rounds/bands';
+import { makeRates, type MakeRate } from '@/lib/stats/makeRates';
+import { missPatternOf, type MissPattern } from '@/lib/stats/missPattern';
+import type { Guess, PracticeTry } from '@/types/practice';
+import { eyeOf, judgedGuesses, type Eye } from './eye';
+
+interface PracticeStats {
+  byDistance: MakeRate[];
+  misses: MissPattern;
+  judgedGuessCount: number;
+  eye: Eye | null;
+}
+
+export function practiceStats(tries: PracticeTry[], guesses: Guess[]): PracticeStats {
+  const strokes = tries.map(({ lengthM, outcome }) => ({
+    startDistM: lengthM,
+    slopeBand: null,
+    outcome,
+  }));
+  const judged = judgedGuesses(guesses);
+  return {
+    byDistance: makeRates(strokes, DISTANCE_BANDS),
+    misses: missPatternOf(tries),
+    judgedGuessCount: judged.length,
+    eye: eyeOf(judged),
+  };
+}
