@@ -7,6 +7,7 @@ import type { StandIns } from '../standIns';
 import type { BrowserStorage } from '../storage.browser';
 import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
+import { SeasonSection } from './SeasonSection';
 import { SharingSection } from './SharingSection';
 import { StorageSection } from './StorageSection';
 
@@ -26,6 +27,7 @@ export function DevPanel({ standIns, storage, store }: Props): ReactNode {
         <DeviceSection device={standIns.device} />
         <BillingSection billing={standIns.billing} store={store} />
         <StorageSection storage={storage} />
+        <SeasonSection store={store} />
         <SharingSection sharing={standIns.sharing} />
       </ScrollView>
     </FixedScheme>

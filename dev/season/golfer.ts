@@ -1,0 +1,45 @@
+/** A simulated golfer who putts about as well as a scratch player, and tends to miss short and low. */
+import { tourOnePuttPct } from '@/lib/rounds/expectedPutts';
+import { isInBand, type Band } from '@/lib/stats/makeRates';
+import type { BreakDirection } from '@/types/read';
+import type { Lie, Miss } from '@/types/round';
+import type { Random } from '../simulator/random';
+
+/** Raising the tour's chance to this power costs most where a putt is about even money. */
+const MAKE_CHANCE_POWER = 1.2;
+const WEAK_MAKE_SHARE = 0.5;
+const WEAK_LEAVE_FACTOR = 2;
+
+const SHORTEST_LEAVE_M = 0.2;
+const LEAVE_DEVIATION_PER_M = 0.08;
+
+const PACE_MISS_SHARE = 0.5;
+const SHORT_SHARE = 0.6;
+const LOW_SIDE_SHARE = 0.7;
+
+export function toCentimetre(lengthM: number): number {
+  return Math.round(lengthM * 100) / 100;
+}
+
+function chooseMiss(breakDir: BreakDirection | null, random: Random): Miss {
+  if (random.uniform() < PACE_MISS_SHARE) return random.uniform() < SHORT_SHARE ? 'short' : 'long';
+  const leftShares = { left: LOW_SIDE_SHARE, straight: 0.5, right: 1 - LOW_SIDE_SHARE };
+  return random.uniform() < leftShares[breakDir ?? 'straight'] ? 'left' : 'right';
+}
+
+export function strike(
+  { startDistM, slopeBand, breakDir }: Lie,
+  random: Random,
+  weakness?: Band,
+): { outcome: 'made' | Miss; leaveDistM: number } {
+  const isWeak = weakness !== undefined && isInBand({ startDistM, slopeBand }, weakness);
+  const makeChance = (tourOnePuttPct(startDistM) / 100) ** MAKE_CHANCE_POWER;
+  if (random.uniform() < makeChance * (isWeak ? WEAK_MAKE_SHARE : 1)) {
+    return { outcome: 'made', leaveDistM: 0 };
+  }
+  const leaveM = SHORTEST_LEAVE_M + Math.abs(random.normal(LEAVE_DEVIATION_PER_M * startDistM));
+  return {
+    outcome: chooseMiss(breakDir, random),
+    leaveDistM: toCentimetre(leaveM * (isWeak ? WEAK_LEAVE_FACTOR : 1)),
+  };
+}
