@@ -10,3 +10,16 @@ export function interpolate(from: number, to: number, share: number): number {
   'worklet';
   return from + (to - from) * share;
 }
+
+/** The index of the last of some rising values that is at or before `value`, or 0 where none is. */
+export function lastAtOrBefore(rising: number[], value: number): number {
+  'worklet';
+  let low = 0;
+  let high = rising.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (rising[middle] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}

@@ -13,6 +13,11 @@ export function scale(vector: Vector3, factor: number): Vector3 {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
+/** `a` plus `factor` times `b`. */
+export function addScaled(a: Vector3, b: Vector3, factor: number): Vector3 {
+  return [a[0] + b[0] * factor, a[1] + b[1] * factor, a[2] + b[2] * factor];
+}
+
 export function dot(a: Vector3, b: Vector3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
@@ -31,7 +36,7 @@ export function normalise(vector: Vector3): Vector3 {
 
 /** The point `share` of the way from `from` to `to`. */
 export function mix(from: Vector3, to: Vector3, share: number): Vector3 {
-  return add(from, scale(subtract(to, from), share));
+  return addScaled(from, subtract(to, from), share);
 }
 
 export function meanVector(vectors: Vector3[]): Vector3 {

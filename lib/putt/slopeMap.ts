@@ -8,7 +8,7 @@
  * that grade changes sideways. A point takes its grade from the stations either side of it, or from
  * the last one where the samples end.
  */
-import { clamp, interpolate } from '@/lib/maths/scalar';
+import { clamp, interpolate, lastAtOrBefore } from '@/lib/maths/scalar';
 import type { Point } from '@/types/geometry';
 import type { SlopeSample } from '@/types/read';
 
@@ -61,24 +61,13 @@ function rowsOf(samples: SlopeSample[]): SlopeSample[][] {
   return rows;
 }
 
-/** The index of the last station at or before `y`, or 0 where there is none. */
-function stationBefore(stations: Station[], y: number): number {
-  let low = 0;
-  let high = stations.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (stations[middle].y <= y) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 /** Needs at least one sample. */
 export function createSlopeMap(samples: SlopeSample[]): SlopeMap {
   const stations = rowsOf(samples).map(stationOf);
+  const stationYs = stations.map(({ y }) => y);
 
   return (x, y, sidewaysReachM = SIDEWAYS_REACH_M) => {
-    const index = stationBefore(stations, y);
+    const index = lastAtOrBefore(stationYs, y);
     const near = stations[index];
     const far = stations[index + 1];
     if (!far || y < near.y) {
