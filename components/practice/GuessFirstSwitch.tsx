@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { LabelledSwitch } from '@/components/ui/LabelledSwitch';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { settingsChanged } from '@/store/settings';
+
+export function GuessFirstSwitch(): ReactNode {
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector((state) => state.settings.guessFirst);
+  return (
+    <LabelledSwitch
+      label="Guess first"
+      hint="Outside a round, set your own aim before each new read is shown."
+      isOn={isOn}
+      onChange={(guessFirst) => dispatch(settingsChanged({ guessFirst }))}
+    />
+  );
+}

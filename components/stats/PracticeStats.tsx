@@ -1,0 +1,25 @@
+import { useMemo, type ReactNode } from 'react';
+import { SectionTitle } from '@/components/ui/ornaments';
+import { practiceStats } from '@/lib/practice/practiceStats';
+import { EyeCard } from './EyeCard';
+import { MakeRateChart } from './MakeRateChart';
+import { MissChart } from './MissChart';
+import { useShownSelector } from './useShownSelector';
+
+export function PracticeStats(): ReactNode {
+  const tries = useShownSelector((state) => state.tries);
+  const guesses = useShownSelector((state) => state.guesses);
+  const stats = useMemo(() => practiceStats(tries, guesses), [tries, guesses]);
+  return (
+    <>
+      <SectionTitle>Practice</SectionTitle>
+      <EyeCard eye={stats.eye} judgedGuessCount={stats.judgedGuessCount} />
+      <MakeRateChart
+        title="Practice putts made"
+        rates={stats.byDistance}
+        emptyMessage="Read a putt outside a round, then tap how each try at it finishes."
+      />
+      {tries.length > 0 && <MissChart pattern={stats.misses} />}
+    </>
+  );
+}
