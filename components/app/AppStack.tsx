@@ -4,7 +4,7 @@ import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { SERIF, usePalette, useScheme } from '@/components/ui/theme';
 
 /** These rise from below as plain screens, since on iOS a native modal would cover the toasts. */
-const RISING_ROUTES = ['paywall', 'read', 'plumb', 'speed/roll'];
+const RISING_ROUTES = ['paywall', 'read', 'calibrate', 'plumb', 'speed/roll'];
 
 /** The stack around the tabs. Each route names its own title. */
 export function AppStack(): ReactNode {

@@ -11,6 +11,8 @@ interface Options {
   onSample: (sample: MotionSample) => void;
   /** True while a gap in the samples would spoil a measurement. Otherwise they simply resume. */
   isMidCapture?: boolean;
+  /** True once the capture has ended, well or badly, which turns the sensors off. */
+  isFinished?: boolean;
 }
 
 interface Motion {
@@ -20,18 +22,19 @@ interface Motion {
 }
 
 /** Runs the motion sensors while the calling screen is in view. */
-export function useMotion({ onSample, isMidCapture = false }: Options): Motion {
+export function useMotion({ onSample, isMidCapture = false, isFinished = false }: Options): Motion {
   const { motion } = useServices();
   const isInView = useIsInView();
   const [problem, setProblem] = useState<MotionProblem | null>(null);
   const takeSample = useEffectEvent(onSample);
+  const isWanted = !isFinished && problem === null;
 
-  if (isMidCapture && !isInView && problem === null) setProblem('interrupted');
+  if (isWanted && isMidCapture && !isInView) setProblem('interrupted');
 
   useEffect(() => {
-    if (!isInView || problem !== null) return;
+    if (!isWanted || !isInView) return;
     return startMotion(motion, (sample) => takeSample(sample), setProblem);
-  }, [isInView, motion, problem]);
+  }, [isInView, isWanted, motion]);
 
   const retry = useCallback(() => setProblem(null), []);
   return { problem, retry };
