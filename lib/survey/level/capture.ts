@@ -11,7 +11,7 @@ import type { Outcome } from '@/types/outcome';
 import type { Survey } from '@/types/read';
 import { CALIBRATION_REST_COUNT, fitCalibration, isHalfTurn, isSameSpot } from './calibration';
 import { distanceBetween, type Rest } from './rest';
-import { RestTracker } from './restTracker';
+import { RestTracker, type RestEvent } from './restTracker';
 import { surveyRests, type SurveyProblem } from './survey';
 
 /** The time allowed from a tap to the rest that it names. */
