@@ -1,5 +1,6 @@
 /** The things that stand on a green, each as a few flat shapes in the putt's frame. */
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
+import { turnPoint } from '@/lib/maths/point';
 import { add, cross, normalise, scale } from '@/lib/maths/vector';
 import type { Point, Vector3 } from '@/types/geometry';
 import { gradeAt, overTurf, type Green } from './green';
@@ -142,10 +143,10 @@ export function puttProps({
 /** The shadow and shoes of whoever holds the phone, which move with it and not with the turf. */
 export function golferProps(green: Green, hold: Hold, timeS: number): Shape[] {
   const { positionM, headingRad, stride } = hold;
-  const fromPhone = (rightM: number, aheadM: number): Point => ({
-    x: positionM[0] + rightM * Math.cos(headingRad) - aheadM * Math.sin(headingRad),
-    y: positionM[1] + rightM * Math.sin(headingRad) + aheadM * Math.cos(headingRad),
-  });
+  function fromPhone(rightM: number, aheadM: number): Point {
+    const { x, y } = turnPoint({ x: rightM, y: aheadM }, headingRad);
+    return { x: positionM[0] + x, y: positionM[1] + y };
+  }
   const swingM = 0.22 * Math.min(stride, 1) * Math.sin(Math.PI * STEPS_PER_S * timeS);
   const shadowHeadingRad = Math.atan2(-SHADOW_REACH.x, SHADOW_REACH.y);
   return [

@@ -1,4 +1,5 @@
 /** The phone laid on the grass: to calibrate it, and for a level read. */
+import { turnPoint } from '@/lib/maths/point';
 import type { Point } from '@/types/geometry';
 import { flawsOf } from '../flaws';
 import { gradeAt, overTurf } from '../green';
@@ -12,15 +13,14 @@ const LONGEST_LEG_M = 3;
 const LENS_HEIGHT_M = 0.002;
 const SPOT_REST_S = 2;
 
-/** `facing` is 1 with the top edge to the cup, and -1 after a half turn. */
-function onGrass(setup: Setup, spot: Point, facing: 1 | -1 = 1): Hold {
-  const grade = gradeAt(setup.putt, spot.x, spot.y);
+export function onGrass(setup: Setup, spot: Point, headingRad = 0): Hold {
+  const grade = turnPoint(gradeAt(setup.putt, spot.x, spot.y), -headingRad);
   const { bumpPitchRad, bumpRollRad } = flawsOf(setup);
-  const pitchRad = Math.atan(facing * grade.y);
-  const rollRad = -Math.atan(facing * grade.x * Math.cos(pitchRad));
+  const pitchRad = Math.atan(grade.y);
+  const rollRad = -Math.atan(grade.x * Math.cos(pitchRad));
   return {
     positionM: overTurf(setup.putt, spot, LENS_HEIGHT_M),
-    headingRad: facing === 1 ? 0 : Math.PI,
+    headingRad,
     pitchRad: pitchRad + bumpPitchRad,
     rollRad: rollRad + (setup.handling === 'faceDown' ? Math.PI : bumpRollRad),
     tremble: setup.handling === 'restless' ? 4 : 0,
