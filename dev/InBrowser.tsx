@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PALETTES, SPACE } from '@/components/ui/theme';
 import { Root } from '@/Root';
 import { createStore } from '@/store/createStore';
 import { DevPanel } from './panel/DevPanel';
+import { CanvasViewfinder } from './simulator/browser/CanvasViewfinder';
+import { followPrompts } from './simulator/browser/followPrompts';
 import { createStandIns } from './standIns';
 import { BrowserStorage, keepAcrossReloads } from './storage.browser';
 
@@ -13,11 +15,12 @@ const WIDEST_PHONE = 430;
 export function InBrowser(): ReactNode {
   const [storage] = useState(() => new BrowserStorage());
   const [standIns] = useState(() => {
-    const created = createStandIns(storage);
+    const created = createStandIns(storage, CanvasViewfinder);
     keepAcrossReloads(created.billing);
     return created;
   });
   const [store] = useState(() => createStore(standIns));
+  useEffect(() => followPrompts(standIns.simulator), [standIns]);
   const { width, height } = useWindowDimensions();
   return (
     <ScrollView style={styles.desk} contentContainerStyle={styles.layout}>

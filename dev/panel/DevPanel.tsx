@@ -9,6 +9,7 @@ import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
 import { SeasonSection } from './SeasonSection';
 import { SharingSection } from './SharingSection';
+import { SimulatorSection } from './SimulatorSection';
 import { StorageSection } from './StorageSection';
 
 interface Props {
@@ -24,6 +25,7 @@ export function DevPanel({ standIns, storage, store }: Props): ReactNode {
         <Text role="heading" variant="smallFigure">
           Dev panel
         </Text>
+        <SimulatorSection simulator={standIns.simulator} store={store} />
         <DeviceSection device={standIns.device} />
         <BillingSection billing={standIns.billing} store={store} />
         <StorageSection storage={storage} />
