@@ -1,3 +1,4 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { BillingRefused, type Billing, type BillingAnswer, type Plan } from '@/types/billing';
 import type { AppThunk } from './createStore';
 import { entitlementChecked } from './entitlement';
@@ -20,7 +21,18 @@ export function entitlementRefreshed(): AppThunk<Promise<void>> {
 /** What a golfer can ask of the store. */
 export type Order = 'trial' | 'restore' | Plan;
 
-export type OrderOutcome = 'unlocked' | 'noPlan' | 'refused' | 'unavailable';
+export type OrderOutcome = 'unlocked' | 'noPlan' | 'refused' | 'unavailable' | 'alreadyPending';
+
+/** The order that the store has yet to answer. There is one at a time, so a double tap buys once. */
+export const pendingOrderSlice = createSlice({
+  name: 'pendingOrder',
+  initialState: (): Order | null => null,
+  reducers: {
+    pendingOrderChanged: (_, { payload }: PayloadAction<Order | null>) => payload,
+  },
+});
+
+const { pendingOrderChanged } = pendingOrderSlice.actions;
 
 function send(order: Order, billing: Billing): Promise<BillingAnswer> {
   if (order === 'trial') return billing.startTrial();
@@ -29,13 +41,17 @@ function send(order: Order, billing: Billing): Promise<BillingAnswer> {
 }
 
 export function orderPlaced(order: Order): AppThunk<Promise<OrderOutcome>> {
-  return async (dispatch, _, { billing, now }) => {
+  return async (dispatch, getState, { billing, now }) => {
+    if (getState().pendingOrder) return 'alreadyPending';
+    dispatch(pendingOrderChanged(order));
     try {
       const answer = await send(order, billing);
       dispatch(entitlementChecked({ ...answer, checkedAt: now().toISOString() }));
       return answer.active ? 'unlocked' : 'noPlan';
     } catch (error) {
       return error instanceof BillingRefused ? 'refused' : 'unavailable';
+    } finally {
+      dispatch(pendingOrderChanged(null));
     }
   };
 }

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '@/types/services';
+import { pendingOrderSlice } from './billing';
 import { calibrationSlice } from './calibration';
 import { guesses, putts, reads, rounds, speeds, tries } from './collections';
 import { entitlementSlice } from './entitlement';
@@ -29,6 +30,7 @@ const reducer = combineReducers({
   settings: settingsSlice.reducer,
   calibration: calibrationSlice.reducer,
   entitlement: entitlementSlice.reducer,
+  pendingOrder: pendingOrderSlice.reducer,
   storageStatus: storageStatusSlice.reducer,
 });
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import type { Feature } from '@/lib/access/access';
+import { FREE_READS, type Feature } from '@/lib/access/access';
 import { Paywall } from './Paywall';
 import { useAccess } from './useAccess';
 
@@ -24,8 +24,10 @@ export function AccessGate({ feature, children }: Props): ReactNode {
   if (feature === 'read' && access === 'open' && !hasReadBegun) setHasReadBegun(true);
 
   if (access === 'logOnly') return <LogOnlyNotice />;
-  if (access === 'needsPlan' && !hasReadBegun) return <Paywall feature={feature} />;
-  return children;
+  if (access === 'open' || hasReadBegun) return children;
+  if (feature === 'round') return <Paywall pitch="Score every putt against a tour putter." />;
+  if (feature === 'stats') return <Paywall pitch="See why you miss, and what to work on." />;
+  return <Paywall pitch={`You’ve used your ${FREE_READS} free reads.`} onClose={router.back} />;
 }
 
 function LogOnlyNotice(): ReactNode {

@@ -7,7 +7,7 @@ const PRICES_USD: Record<Plan, number> = { monthly: 6.99, yearly: 39.99 };
 
 const MONTHS_IN_YEAR = 12;
 
-export const PERIODS: Record<Plan, string> = { monthly: 'month', yearly: 'year' };
+const PERIODS: Record<Plan, string> = { monthly: 'month', yearly: 'year' };
 
 function formatPrice(priceUsd: number): string {
   return `$${priceUsd.toFixed(2)}`;
@@ -15,6 +15,10 @@ function formatPrice(priceUsd: number): string {
 
 export function priceOf(plan: Plan): string {
   return formatPrice(PRICES_USD[plan]);
+}
+
+export function priceWithPeriod(plan: Plan): string {
+  return `${priceOf(plan)} a ${PERIODS[plan]}`;
 }
 
 export const YEARLY_PRICE_A_MONTH = formatPrice(PRICES_USD.yearly / MONTHS_IN_YEAR);

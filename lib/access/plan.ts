@@ -2,10 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement } from '@/types/billing';
 
 /** How long the store's last answer stands when it can't be asked again. */
-const TRUSTED_MS = 30 * millisecondsInDay;
+export const TRUSTED_DAYS = 30;
 
 export type PlanStatus =
-  /** Has never had the trial or a plan, as far as the store has said. */
   | 'free'
   | 'trial'
   | 'paid'
@@ -23,7 +22,8 @@ export function planStatus(entitlement: Entitlement | null, now: Date): PlanStat
   if (wasInTrial && now.getTime() >= Date.parse(trialEndsAt)) return 'trialEnded';
 
   // In either direction, so that winding the clock back doesn't make an answer last for ever.
-  if (Math.abs(now.getTime() - Date.parse(checkedAt)) > TRUSTED_MS) return 'unconfirmed';
+  const ageMs = Math.abs(now.getTime() - Date.parse(checkedAt));
+  if (ageMs > TRUSTED_DAYS * millisecondsInDay) return 'unconfirmed';
   return wasInTrial ? 'trial' : 'paid';
 }
 
