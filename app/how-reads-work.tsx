@@ -1,0 +1,1 @@
+export { HowReadsWork as default } from '@/components/settings/HowReadsWork';
