@@ -7,6 +7,8 @@ export class FakeDevice implements Device {
   readonly haptics: HapticCue[] = [];
   settingsOpenedCount = 0;
   wakeLockCount = 0;
+  /** Android's back button, while the app has taken it over. */
+  pressBack: (() => void) | null = null;
 
   private isInFront = true;
   private readonly listeners = new Set<() => void>();
@@ -22,6 +24,11 @@ export class FakeDevice implements Device {
     this.isInFront = isInFront;
     this.listeners.forEach((listener) => listener());
   }
+
+  onBackPress = (listener: () => void): (() => void) => {
+    this.pressBack = listener;
+    return () => void (this.pressBack = null);
+  };
 
   keepAwake = (): (() => void) => {
     this.wakeLockCount++;

@@ -1,6 +1,8 @@
 import type { KeyValueStorage, Services } from '@/types/services';
 import { FakeBilling } from './billing.fake';
+import { FakeCrashReporter } from './crashReporter.fake';
 import { FakeDevice } from './device.fake';
+import { FakePager } from './pager.fake';
 import { FakeSharing } from './sharing.fake';
 import { simulatedCamera, type Viewfinder } from './simulator/live/camera';
 import { LiveSimulator } from './simulator/live/LiveSimulator';
@@ -10,6 +12,7 @@ import { simulatedMotion } from './simulator/live/motion';
 export interface StandIns extends Services {
   device: FakeDevice;
   billing: FakeBilling;
+  crashReporter: FakeCrashReporter;
   sharing: FakeSharing;
   /** The golfer and phone behind `motion` and `camera`. */
   simulator: LiveSimulator;
@@ -25,6 +28,8 @@ export function createStandIns(storage: KeyValueStorage, viewfinder?: Viewfinder
     storage,
     device,
     billing: new FakeBilling(now),
+    crashReporter: new FakeCrashReporter(),
+    Pager: FakePager,
     sharing: new FakeSharing(),
     simulator,
     motion: simulatedMotion(simulator),

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import type { Device, HapticCue } from '@/types/services';
 
 const HAPTICS: Record<HapticCue, () => Promise<void>> = {
@@ -20,6 +20,14 @@ export const device: Device = {
 
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+
+  onBackPress(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
     return () => subscription.remove();
   },
 

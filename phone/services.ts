@@ -3,8 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '@/types/services';
 import { billing } from './billing';
 import { camera } from './camera';
+import { crashReporter } from './crashReporter';
 import { device } from './device';
 import { motion } from './motion';
+import { Pager } from './Pager';
 import { sharing } from './sharing';
 
 export const phoneServices: Services = {
@@ -13,6 +15,8 @@ export const phoneServices: Services = {
   storage: AsyncStorage,
   device,
   billing,
+  crashReporter,
+  Pager,
   sharing,
   motion,
   camera,

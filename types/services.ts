@@ -1,6 +1,8 @@
+import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CameraService } from './camera';
 import type { MotionService } from './motion';
+import type { PagerProps } from './pager';
 import type { Sharing } from './sharing';
 
 /** The part of AsyncStorage that the app uses. Any call may reject. */
@@ -21,11 +23,17 @@ export interface Device {
   isForeground(): boolean;
   /** Returns the function that stops listening. */
   onForegroundChange(listener: () => void): () => void;
+  /** Takes over Android's back button until the returned function is called. */
+  onBackPress(listener: () => void): () => void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
   playHaptic(cue: HapticCue): void;
   /** Opens this app's page in the system's Settings. */
   openSettings(): void;
+}
+
+export interface CrashReporter {
+  report(error: Error): void;
 }
 
 /** Everything outside the app's own code. An entry point hands it in. */
@@ -35,6 +43,8 @@ export interface Services {
   storage: KeyValueStorage;
   device: Device;
   billing: Billing;
+  crashReporter: CrashReporter;
+  Pager: ComponentType<PagerProps>;
   sharing: Sharing;
   motion: MotionService;
   camera: CameraService;

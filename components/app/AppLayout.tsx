@@ -1,19 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useEntitlementRefresh } from '@/components/access/useEntitlementRefresh';
+import { Intro } from '@/components/intro/Intro';
 import { StoredDataGate } from '@/components/storage/StoredDataGate';
 import { ToastHost } from '@/components/ui/toast';
+import { useAppSelector } from '@/store/hooks';
 import { AppStack } from './AppStack';
 
-/** The root layout. No route is drawn, whatever link opened the app, until its data has loaded. */
+/** The root layout. Whatever link opened the app, its route waits for the data and the intro. */
 export function AppLayout(): ReactNode {
+  const hasSeenIntro = useAppSelector((state) => state.settings.hasSeenIntro);
   useEntitlementRefresh();
   return (
     <>
       <StatusBar style="auto" />
-      <StoredDataGate>
-        <AppStack />
-      </StoredDataGate>
+      <StoredDataGate>{hasSeenIntro ? <AppStack /> : <Intro />}</StoredDataGate>
       <ToastHost />
     </>
   );
