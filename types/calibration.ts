@@ -4,6 +4,8 @@ import { z } from 'zod';
 const levelCalibrationSchema = z.object({
   offsetXMps2: z.number(),
   offsetYMps2: z.number(),
+  /** The accelerometer's share alone, which is all that applies with the phone in the hand. */
+  sensorOffsetMps2: z.tuple([z.number(), z.number(), z.number()]),
 });
 export type LevelCalibration = z.infer<typeof levelCalibrationSchema>;
 

@@ -12,6 +12,7 @@ import { LeastSquares } from '@/lib/maths/leastSquares';
 import type { LevelCalibration } from '@/types/calibration';
 import { turned } from './heading';
 import { distanceBetween, type Rest } from './rest';
+import { fitSensorOffset } from './sensorOffset';
 
 export const CALIBRATION_REST_COUNT = 4;
 
@@ -43,7 +44,8 @@ export function fitCalibration(rests: Rest[]): LevelCalibration | null {
     fit.addEquation([0, 1, -sin, cos], forceMps2[1]);
   }
   const unknowns = fit.solve();
-  if (!unknowns) return null;
+  const sensorOffsetMps2 = fitSensorOffset(rests);
+  if (!unknowns || !sensorOffsetMps2) return null;
 
   const [offsetXMps2, offsetYMps2, leanXMps2, leanYMps2] = unknowns;
   const squaredMisfits = rests.map(({ forceMps2: [x, y], headingRad }) => {
@@ -52,5 +54,5 @@ export function fitCalibration(rests: Rest[]): LevelCalibration | null {
   });
   const scatterMps2 = Math.sqrt(sum(squaredMisfits) / (2 * rests.length - UNKNOWN_COUNT));
   const scatterPct = (100 * scatterMps2) / GRAVITY_MPS2;
-  return scatterPct <= MOST_SCATTER_PCT ? { offsetXMps2, offsetYMps2 } : null;
+  return scatterPct <= MOST_SCATTER_PCT ? { offsetXMps2, offsetYMps2, sensorOffsetMps2 } : null;
 }

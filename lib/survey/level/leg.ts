@@ -8,8 +8,8 @@
  * integrating again.
  */
 import { LeastSquares } from '@/lib/maths/leastSquares';
-import { rotate } from '@/lib/maths/rotation';
-import { add, scale } from '@/lib/maths/vector';
+import { noRotation, rotate } from '@/lib/maths/rotation';
+import { add, meanVector, scale, subtract } from '@/lib/maths/vector';
 import { advanceAttitude, attitudeAtRest } from '@/lib/motion/attitude';
 import type { Point, Rotation, Vector3 } from '@/types/geometry';
 import type { MotionSample } from '@/types/motion';
@@ -32,6 +32,8 @@ export interface Leg {
   moveM: Point;
   /** Anticlockwise, within half a turn either way. */
   turnRad: number;
+  /** The whole turn, tilt included: from the phone's axes after the leg to its axes before. */
+  rotation: Rotation;
   /** The move's standard deviation. */
   doubtM: number;
 }
@@ -84,6 +86,20 @@ function distanceAlong(axis: number, moments: Moment[], resting: Moment[]): numb
   return distanceM;
 }
 
+/** What the gyroscope reads at rest is its bias, which is taken off first. */
+function rotationThrough(samples: MotionSample[], resting: MotionSample[]): Rotation {
+  const biasRadPerS = meanVector(resting.map((sample) => sample.rateRadPerS));
+  const unbiased = samples.map((sample) => ({
+    ...sample,
+    rateRadPerS: subtract(sample.rateRadPerS, biasRadPerS),
+  }));
+  let rotation = noRotation();
+  for (let index = 1; index < unbiased.length; index++) {
+    rotation = advanceAttitude(rotation, unbiased[index - 1], unbiased[index]);
+  }
+  return rotation;
+}
+
 /** Null where the rests hold too few samples to show the drift. */
 export function measureLeg({ restBefore, carried, restAfter }: LegSamples): Leg | null {
   if (restBefore.length === 0 || restAfter.length === 0) return null;
@@ -99,6 +115,7 @@ export function measureLeg({ restBefore, carried, restAfter }: LegSamples): Leg 
   return {
     moveM: { x, y },
     turnRad: headingOf({ x: topX, y: topY }),
+    rotation: rotationThrough(samples, [...restBefore, ...restAfter]),
     doubtM: LEAST_DOUBT_M + DOUBT_M_PER_S2 * carriedS ** 2,
   };
 }

@@ -2,7 +2,8 @@
  * A rest is one laying of the phone on the grass. Legs chain rests together, so each has a place and a
  * heading in the level axes of the chain's first rest. Only differences between rests mean anything.
  */
-import type { Point, Vector3 } from '@/types/geometry';
+import { compose, noRotation } from '@/lib/maths/rotation';
+import type { Point, Rotation, Vector3 } from '@/types/geometry';
 import { turned } from './heading';
 import type { Leg } from './leg';
 
@@ -10,6 +11,8 @@ export interface Pose {
   placeM: Point;
   /** Where the top edge points. */
   headingRad: number;
+  /** From the phone's axes to those it had at the first rest, by the gyroscope alone. */
+  attitude: Rotation;
   /** The sum of the legs' squared doubts. */
   varianceM2: number;
 }
@@ -19,13 +22,19 @@ export interface Rest extends Pose {
   forceMps2: Vector3;
 }
 
-export const FIRST_POSE: Pose = { placeM: { x: 0, y: 0 }, headingRad: 0, varianceM2: 0 };
+export const FIRST_POSE: Pose = {
+  placeM: { x: 0, y: 0 },
+  headingRad: 0,
+  attitude: noRotation(),
+  varianceM2: 0,
+};
 
 export function poseAfter(from: Pose, leg: Leg): Pose {
   const moveM = turned(leg.moveM, from.headingRad);
   return {
     placeM: { x: from.placeM.x + moveM.x, y: from.placeM.y + moveM.y },
     headingRad: from.headingRad + leg.turnRad,
+    attitude: compose(from.attitude, leg.rotation),
     varianceM2: from.varianceM2 + leg.doubtM ** 2,
   };
 }
@@ -34,7 +43,7 @@ export function poseAfter(from: Pose, leg: Leg): Pose {
 export function seenFrom(origin: Pose, rest: Rest): Rest {
   const moveM = { x: rest.placeM.x - origin.placeM.x, y: rest.placeM.y - origin.placeM.y };
   return {
-    forceMps2: rest.forceMps2,
+    ...rest,
     placeM: turned(moveM, -origin.headingRad),
     headingRad: rest.headingRad - origin.headingRad,
     varianceM2: rest.varianceM2 - origin.varianceM2,
