@@ -4,6 +4,7 @@
  * A pixel's x is its column and y its row, with the first pixel's centre at (0, 0). Columns run to
  * the phone's bottom edge (-y), rows to its left edge (-x), and the camera looks along -z.
  */
+import type { WalkCamera } from '@/types/calibration';
 import type { FrameInfo, Intrinsics } from '@/types/camera';
 import type { Point, Size, Vector3 } from '@/types/geometry';
 
@@ -16,10 +17,11 @@ export function centredLens({ width, height }: Size, focalLengthPx: number): Int
   return { fx: focalLengthPx, fy: focalLengthPx, cx: (width - 1) / 2, cy: (height - 1) / 2 };
 }
 
-/** The lens that the phone reports, or the usual one where it reports none. That may be 10% out. */
-export function lensOf(frame: Omit<FrameInfo, 'timeS'>): Intrinsics {
+/** The lens that the phone reports, or else the one a walk measured, or else a guess good to 10%. */
+export function lensOf(frame: Omit<FrameInfo, 'timeS'>, measured?: WalkCamera): Intrinsics {
   'worklet';
-  return frame.intrinsics ?? centredLens(frame, USUAL_FOCAL_LENGTH_IN_WIDTHS * frame.width);
+  const focalLengthInWidths = measured?.focalLengthInWidths ?? USUAL_FOCAL_LENGTH_IN_WIDTHS;
+  return frame.intrinsics ?? centredLens(frame, focalLengthInWidths * frame.width);
 }
 
 /** The ray through a pixel, scaled so that its z is -1. */
