@@ -1,0 +1,1 @@
+export { PlumbScreen as default } from '@/components/plumb/PlumbScreen';
