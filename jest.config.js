@@ -13,6 +13,8 @@ const NEEDS_BABEL = [
 ];
 
 const shared = {
+  // Looking a global up through Jest's sandbox is slow, and pixel loops do it millions of times.
+  sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${NEEDS_BABEL.join('|')})`,

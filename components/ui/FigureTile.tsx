@@ -52,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   small: {
-    flexBasis: '28%',
+    minWidth: '27%',
     paddingVertical: SPACE.small,
     paddingHorizontal: 2,
     borderColor: palette.border,
