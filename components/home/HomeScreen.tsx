@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReadsLeft } from '@/components/access/useAccess';
+import { RoundBanner } from '@/components/round/RoundBanner';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Emblem } from '@/components/ui/Emblem';
 import { GROW, Row } from '@/components/ui/Row';
@@ -8,14 +9,18 @@ import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
+import { useAppSelector } from '@/store/hooks';
+import { selectActiveScorecard } from '@/store/rounds';
 import { NewRead } from './NewRead';
 import { RecentReads } from './RecentReads';
 import { SpeedHero } from './SpeedHero';
 
 export function HomeScreen(): ReactNode {
+  const activeCard = useAppSelector(selectActiveScorecard);
   return (
     <Screen frame="tab">
       <Masthead />
+      {activeCard && <RoundBanner card={activeCard} />}
       <SpeedHero />
       <NewRead />
       <ActionCard
@@ -24,6 +29,14 @@ export function HomeScreen(): ReactNode {
         hint="From one roll. Always free"
         onPress={() => router.navigate('/speed')}
       />
+      {!activeCard && (
+        <ActionCard
+          icon="golf-outline"
+          title="Start round"
+          hint="Score your putts against the tour"
+          onPress={() => router.navigate('/round')}
+        />
+      )}
       <ActionCard
         icon="flag-outline"
         title="Demo green"
