@@ -1,9 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { solvePutt } from '@/lib/putt/solvePutt';
+import { lieOfRead } from '@/lib/rounds/play';
 import type { Read, ReadMethod, SlopeSample, SolvedPutt, Survey, SurveyDoubt } from '@/types/read';
 import { freeReadSpent } from './access';
 import { reads } from './collections';
 import type { AppState, AppThunk } from './createStore';
+import { readPutInPlay } from './roundActions';
+import { selectRoundAwaitingRead } from './rounds';
 import { samplesSaved } from './samples';
 
 /** Remembers its last answer, so that the Result shows what a thunk has just solved at no cost. */
@@ -51,7 +54,7 @@ export function readSolved(
   { samples, lengthM, doubt }: Survey,
   stimpFt: number,
 ): AppThunk<Read | null> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const solved = solve(samples, lengthM, doubt, stimpFt);
     if (!solved) return null;
     const { aimOffsetCm, aimRangeCm, breakCm, breakDir, playsAsM } = solved.solution;
@@ -66,8 +69,12 @@ export function readSolved(
       playsAsM,
     };
     const read: Read = { ...facts, ...figures, isDemo: false, status: 'computed' };
+    const isNew = !selectRead(getState(), read.id);
     dispatch(samplesSaved({ readId: read.id, samples }));
     dispatch(reads.saved([read]));
+    if (isNew || selectRoundAwaitingRead(getState(), read.id)) {
+      dispatch(readPutInPlay(lieOfRead(read, solved.solution.meanGradePct)));
+    }
     return read;
   };
 }

@@ -1,7 +1,7 @@
 /** The rules are in lib/rounds. These thunks apply them to a card, and store what differs. */
 import { shallowEqual } from 'react-redux';
-import { goToHole, stepBack } from '@/lib/rounds/play';
-import type { Putt, Round, Scorecard } from '@/types/round';
+import { goToHole, logRead, stepBack } from '@/lib/rounds/play';
+import type { Lie, Putt, Round, Scorecard } from '@/types/round';
 import { putts, reads, rounds } from './collections';
 import type { AppState, AppThunk } from './createStore';
 import { cardRemembered, latestCardForgotten, roundForgotten } from './roundHistory';
@@ -78,6 +78,15 @@ export function roundChanged(roundId: string, change: CardChange): AppThunk {
     if (after === before) return;
     dispatch(cardRemembered(before));
     dispatch(cardReplaced(before, after));
+  };
+}
+
+/** Makes a read the putt in hand, if a round is in play. */
+export function readPutInPlay(lie: Lie): AppThunk {
+  return (dispatch, getState) => {
+    const round = selectActiveRound(getState());
+    if (!round || shallowEqual(round.draft?.lie, lie)) return;
+    dispatch(roundChanged(round.id, (card, id) => logRead(card, lie, id)));
   };
 }
 

@@ -7,6 +7,12 @@ export function selectActiveRound(state: AppState): Round | undefined {
   return state.rounds.findLast(({ status }) => status === 'active');
 }
 
+/** The active round, while this read is the putt that it is waiting to have logged. */
+export function selectRoundAwaitingRead(state: AppState, readId: string): Round | undefined {
+  const round = selectActiveRound(state);
+  return round?.draft?.lie.readId === readId ? round : undefined;
+}
+
 export const selectScorecard = createSelector(
   (state: AppState, roundId: string) => state.rounds.findLast(({ id }) => id === roundId),
   (state: AppState) => state.putts,

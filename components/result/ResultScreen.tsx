@@ -1,5 +1,6 @@
 import { router, Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { ReadPuttPad } from '@/components/round/ReadPuttPad';
 import { Button } from '@/components/ui/Button';
 import { Notice, Waiting } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -7,6 +8,7 @@ import { showToast } from '@/components/ui/toast';
 import { changeLength } from '@/lib/putt/changeLength';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { readSolved, selectRead, selectSolvedPutt } from '@/store/reads';
+import { selectRoundAwaitingRead } from '@/store/rounds';
 import { samplesRequested } from '@/store/samples';
 import type { Read, Survey } from '@/types/read';
 import { FreshReadActions, ReopenedReadActions } from './ReadActions';
@@ -27,6 +29,7 @@ export function ResultScreen(): ReactNode {
 function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const solved = useAppSelector((state) => selectSolvedPutt(state, read));
+  const round = useAppSelector((state) => selectRoundAwaitingRead(state, read.id));
   if (!solved) return <LoadingRead readId={read.id} />;
 
   function resimulate(survey: Survey, stimpFt: number): void {
@@ -34,14 +37,21 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
       showToast('error', 'No putt reaches the cup like that');
   }
 
+  function chooseFooter(): ReactNode {
+    if (round?.draft) return <ReadPuttPad roundId={round.id} draft={round.draft} />;
+    return isFresh ? (
+      <FreshReadActions readId={read.id} />
+    ) : (
+      <ReopenedReadActions readId={read.id} />
+    );
+  }
+
   return (
     <ResultView
       {...solved}
       onStimpChange={(stimpFt) => resimulate(solved.survey, stimpFt)}
       onLengthChange={(lengthM) => resimulate(changeLength(solved.survey, lengthM), read.stimpFt)}
-      footer={
-        isFresh ? <FreshReadActions readId={read.id} /> : <ReopenedReadActions readId={read.id} />
-      }
+      footer={chooseFooter()}
     />
   );
 }

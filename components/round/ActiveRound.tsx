@@ -42,10 +42,10 @@ export function ActiveRound({ card }: { card: Scorecard }): ReactNode {
       {round.mode === 'withReads' && (
         <Button
           kind={isOpen(hole) && !draft ? 'solid' : 'outlined'}
-          icon={hasLargeText ? undefined : 'scan'}
+          icon={hasLargeText ? undefined : 'locate'}
           label="Read"
           spokenLabel="Read this putt"
-          disabled={!isOpen(hole) || Boolean(draft?.miss)}
+          disabled={!isOpen(hole)}
           onPress={() => router.navigate('/read')}
           style={GROW}
         />

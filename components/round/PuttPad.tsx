@@ -15,6 +15,7 @@ import {
   logOutcome,
   logSlope,
 } from '@/lib/rounds/play';
+import { askForLeave } from '@/lib/rounds/words';
 import type { Scorecard } from '@/types/round';
 import { DistanceGrid } from './DistanceGrid';
 import { OutcomeCompass } from './OutcomeCompass';
@@ -56,7 +57,7 @@ export function PuttPad({ card }: { card: Scorecard }): ReactNode {
   if (draft.miss) {
     return (
       <>
-        <Prompt>{`Missed ${draft.miss}. How far from the cup?`}</Prompt>
+        <Prompt>{askForLeave(draft.miss)}</Prompt>
         <DistanceGrid
           kind="leave"
           onDistance={(leaveM) => change((latest, id) => logLeave(latest, leaveM, id))}

@@ -8,6 +8,7 @@ import {
   logLeave,
   logLie,
   logOutcome,
+  logRead,
   stepBack,
 } from './play';
 
@@ -18,6 +19,21 @@ test('the leave becomes the next putt’s start', () => {
 test('a measured second putt corrects the leave that was guessed', () => {
   const card = playHole(playedCard([[8, 1.5]]), [1.8, 0]);
   expect(holeOf(card, 1).putts[0].leaveDistM).toBe(1.8);
+});
+
+test('a read made after a miss measures its leave', () => {
+  const missed = logOutcome(logLie(newCard(), lieAt(8)), 'long', 'unused');
+  const card = logRead(missed, { ...lieAt(1.8), readId: 'read' }, 'id');
+  expect(card.putts).toMatchObject([{ startDistM: 8, outcome: 'long', leaveDistM: 1.8 }]);
+});
+
+test('correcting a read’s length after its miss logs no second putt', () => {
+  const missed = logOutcome(logLie(newCard(), { ...lieAt(8), readId: 'read' }), 'long', 'unused');
+  const card = logRead(missed, { ...lieAt(7), readId: 'read' }, 'id');
+  expect(card).toMatchObject({
+    putts: [],
+    round: { draft: { lie: { startDistM: 7 }, miss: 'long' } },
+  });
 });
 
 test('holing out on 18 moves on to 1', () => {

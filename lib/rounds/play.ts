@@ -79,6 +79,14 @@ export function logLeave(card: Scorecard, leaveDistM: number, id: string): Score
   return addStroke(card, { ...draft.lie, id, outcome: draft.miss, leaveDistM });
 }
 
+/** A new read that follows a miss also measures that miss's leave. */
+export function logRead(card: Scorecard, lie: Lie, id: string): Scorecard {
+  const { draft } = card.round;
+  const isCorrection = draft?.lie.readId === lie.readId;
+  if (isCorrection) return withDraft(goToHole(card, draft.hole), lie, draft.miss);
+  return logLie(moveOn(logLeave(card, lie.startDistM, id)), lie);
+}
+
 /** A pick-up keeps the putts before it. A chip-in has none. */
 export function endHole(card: Scorecard, ending: HoleEnding): Scorecard {
   const hole = currentHoleOf(card);

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { PuttOutcome, Round, Scorecard } from '@/types/round';
+import type { Miss, PuttOutcome, Round, Scorecard } from '@/types/round';
 import type { Hole } from './holes';
 import { formatStrokesGained } from './strokesGained';
 import { roundTotals, type RoundTotals } from './totals';
@@ -35,6 +35,10 @@ export function describeProgress(card: Scorecard): string {
   const totals = roundTotals(card);
   const isLogOnly = card.round.mode === 'logOnly';
   return `${describeTotals(totals)} · ${isLogOnly ? 'Log only' : `${formatStrokesGained(totals.sg)} vs tour`}`;
+}
+
+export function askForLeave(miss: Miss): string {
+  return `Missed ${miss}. How far from the cup?`;
 }
 
 export function describeHole({ status, putts }: Hole): string {
