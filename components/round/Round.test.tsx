@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { pass, press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
+import { asStored, newCard, playedCard } from '@/dev/testing/scorecards';
+import { surveySurface } from '@/lib/putt/surveySurface';
+import { readComputed } from '@/store/reads';
+
+const openRound = (card = newCard(), settings = {}) =>
+  renderApp({ url: '/round', isPaid: true, stored: { ...asStored(card), settings } });
+
+/** Presses each in turn, too slowly to be a double tap. */
+async function tap(...names) {
+  for (const name of names) {
+    await press(name);
+    await pass(0.5);
+  }
+}
+
+async function typeDistance(text) {
+  fireEvent.changeText(screen.getByLabelText('Distance'), text);
+  await tap('Use this distance');
+}
+
+test('check 7: a 3 m putt logged as made gains E(3 m) − 1', async () => {
+  const { store } = await openRound();
+  await tap('3 metres', 'Made');
+  expect(store.getState().putts).toMatchObject([{ startDistM: 3, sg: expect.closeTo(0.602, 3) }]);
+  expect(screen.getByText('1 hole, 1 putt · +0.60 vs tour')).toBeOnTheScreen();
+});
+
+test('a round starts on a recent course, at the chosen hole and in the chosen mode', async () => {
+  const { store } = await openRound(playedCard([[3, 0]], { status: 'finished' }));
+  await press('Heath Links', 'radio');
+  await press(/Log only/, 'radio');
+  await tap('Increase starting hole', 'Start round');
+  expect(store.getState().rounds[1]).toMatchObject({
+    courseName: 'Heath Links',
+    currentHole: 2,
+    mode: 'logOnly',
+  });
+});
+
+test('the second half of a double tap presses nothing', async () => {
+  const { store } = await openRound();
+  await press('3 metres');
+  await pass(0.2);
+  await press('Made');
+  expect(store.getState().putts).toEqual([]);
+});
+
+test('a distance typed in feet and inches is understood when the units are metres', async () => {
+  await openRound();
+  await tap('Other distance');
+  await typeDistance(`8'6"`);
+  expect(screen.getByText('Putt 1 from 2.6 m')).toBeOnTheScreen();
+});
+
+test('a bad distance gets its message beside the field and saves nothing', async () => {
+  const { store } = await openRound();
+  await tap('Other distance');
+  for (const [text, message] of [
+    ['', /Enter a distance/],
+    ['0', /more than zero/],
+    ['-2', /negative/],
+    ['ten', /in figures/],
+    ['61', /The most is 60 m/],
+  ]) {
+    await typeDistance(text);
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  }
+  expect(store.getState()).toMatchObject(asStored(newCard()));
+});
+
+test('a killed app resumes between a miss and its leave', async () => {
+  const { standIns } = await openRound(newCard({ currentHole: 12 }));
+  await tap('8 metres', 'Missed long');
+  await relaunchApp(standIns);
+  await tap(/Resume round, Hole 12/);
+  expect(screen.getByText('Missed long. How far from the cup?')).toBeOnTheScreen();
+});
+
+test('Log only offers no read and no live strokes gained', async () => {
+  await openRound(playedCard([[3, 0]], { mode: 'logOnly' }));
+  expect(screen.getByText('1 hole, 1 putt · Log only')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Read this putt' })).toBeNull();
+});
+
+test('a read putt is logged on its Result with its length, slope and break', async () => {
+  const { store } = await openRound();
+  const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
+  await act(async () => router.push(`/result/${store.dispatch(readComputed(survey, 'level')).id}`));
+  await tap('Missed left', '0.5 metres');
+  expect(store.getState().putts).toMatchObject([
+    { startDistM: 3, slopeBand: 'moderate', breakDir: 'left', outcome: 'left', leaveDistM: 0.5 },
+  ]);
+  expect(screen.getByText('Putt 2 from 0.5 m')).toBeOnTheScreen();
+});
+
+test('editing a putt in other units leaves its distances exact', async () => {
+  const { store } = await openRound(playedCard([[3, 1]]), { units: 'ft' });
+  await tap(/Edit putt 1 on hole 1, 9.8 feet/);
+  await press('Long', 'radio');
+  await tap('Save putt');
+  expect(store.getState().putts).toMatchObject([{ startDistM: 3, outcome: 'long', leaveDistM: 1 }]);
+});
+
+test('finishing with no holes played offers to discard the round', async () => {
+  const { store } = await openRound();
+  await tap('Finish', 'Discard round');
+  expect(store.getState().rounds).toEqual([]);
+});
+
+test('a golfer whose plan has lapsed can still log, finish and share the round', async () => {
+  const { standIns } = await renderApp({ url: '/round', stored: asStored(newCard()) });
+  await tap('3 metres', 'Made', 'Finish', 'Finish round', 'Share');
+  expect(standIns.sharing.shared).toHaveLength(1);
+});
