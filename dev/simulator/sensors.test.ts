@@ -37,6 +37,12 @@ test('on the grass, the force leans toward the high side by the grade', () => {
   expect([x / z, y / z]).toEqual([expect.closeTo(0.02, 4), expect.closeTo(-0.03, 4)]);
 });
 
+test('the half turn of a calibration reverses the lean', () => {
+  const setup = { sensorErrors: 'off', platform: 'android', putt: planePutt(3, 2, -3) };
+  const [{ x, y, z }] = readings(setup, ['level-calibrate-2'], 'accelerometer');
+  expect([x / z, y / z]).toEqual([expect.closeTo(-0.02, 4), expect.closeTo(0.03, 4)]);
+});
+
 test('on iOS, a half turn to the left adds up to 180° of alpha', () => {
   const turn = readings(PERFECT_ON_LEVEL, ['walk-back'], 'deviceMotion');
   const turnedDeg = sum(turn.map(({ rotationRate }) => rotationRate.alpha * SAMPLE_S));

@@ -30,7 +30,7 @@ export function onGrass(setup: Setup, spot: Point, headingRad = 0): Hold {
 
 /** One of four rests on the same spot, each a half turn from the last. */
 export function calibrationRest(setup: Setup, rest: 1 | 2 | 3 | 4): Routine {
-  const hold = onGrass(setup, CALIBRATION_SPOT, rest % 2 === 1 ? 1 : -1);
+  const hold = onGrass(setup, CALIBRATION_SPOT, rest % 2 === 1 ? 0 : Math.PI);
   const words = rest === 1 ? 'Laying the phone down' : 'Turning the phone round';
   return onPutt(setup, [stay(words, hold)], `Resting, ${rest} of 4`);
 }
