@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, themedStyles } from '@/components/ui/theme';
-import type { Hole } from '@/lib/rounds/holes';
+import { wasPlayed, type Hole } from '@/lib/rounds/holes';
 import { describeHole, holeMark } from '@/lib/rounds/words';
 import { CardText } from './CardText';
 
@@ -13,7 +13,6 @@ interface Props {
 /** Putts on nine holes. Like birdies and bogeys, one-putts are ringed and three-putts boxed. */
 export function NineGrid({ name, holes }: Props): ReactNode {
   const styles = useStyles();
-  const wasPlayed = holes.some(({ status }) => status !== 'notPlayed');
   const puttCount = holes.flatMap(({ putts }) => putts).length;
   const spokenHoles = holes.map((hole) => `Hole ${hole.number}, ${describeHole(hole)}`);
   return (
@@ -30,7 +29,7 @@ export function NineGrid({ name, holes }: Props): ReactNode {
               hole.putts.length >= 3 && styles.boxed,
             ]}
           >
-            <CardText variant="row" tone={hole.status === 'notPlayed' ? 'secondary' : 'text'}>
+            <CardText variant="row" tone={wasPlayed(hole) ? 'text' : 'secondary'}>
               {holeMark(hole)}
             </CardText>
           </View>
@@ -42,7 +41,7 @@ export function NineGrid({ name, holes }: Props): ReactNode {
         </CardText>
         <View style={styles.mark}>
           <CardText variant="row" tone="accent">
-            {wasPlayed ? puttCount : '–'}
+            {holes.some(wasPlayed) ? puttCount : '–'}
           </CardText>
         </View>
       </View>

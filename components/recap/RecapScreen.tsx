@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { holesOf } from '@/lib/rounds/holes';
+import { holesOf, wasPlayed } from '@/lib/rounds/holes';
 import { roundTotals } from '@/lib/rounds/totals';
 import { describeTotals } from '@/lib/rounds/words';
 import { useAppSelector } from '@/store/hooks';
@@ -71,7 +71,7 @@ function Recap({ card }: { card: Scorecard }): ReactNode {
   return (
     <Screen frame="header" scrolls={false} footer={footer}>
       <FlashList
-        data={holesOf(card, startHole).filter(({ status }) => status !== 'notPlayed')}
+        data={holesOf(card, startHole).filter(wasPlayed)}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item }) => <HoleRow hole={item} onEdit={setEditedPutt} />}
         ListHeaderComponent={header}

@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { GROW, Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { isOpen } from '@/lib/rounds/holes';
 import { currentDraftOf, currentHoleOf } from '@/lib/rounds/play';
-import { describeProgress, roundTitle } from '@/lib/rounds/words';
 import { useAppDispatch } from '@/store/hooks';
 import { roundFinished } from '@/store/roundActions';
 import type { Scorecard } from '@/types/round';
@@ -20,6 +17,7 @@ import { FinishSheet } from './FinishSheet';
 import { HoleHero } from './HoleHero';
 import { HoleStrip } from './HoleStrip';
 import { PuttPad } from './PuttPad';
+import { RoundHeader } from './RoundHeader';
 import { UndoButton } from './UndoButton';
 
 export function ActiveRound({ card }: { card: Scorecard }): ReactNode {
@@ -55,27 +53,7 @@ export function ActiveRound({ card }: { card: Scorecard }): ReactNode {
 
   return (
     <Screen frame="tab" footer={footer}>
-      <View style={styles.head}>
-        <View style={styles.title}>
-          <Text role="heading" variant="smallFigure" numberOfLines={1}>
-            {roundTitle(round)}
-          </Text>
-          <Text variant="hint" tone="secondary">
-            {describeProgress(card)}
-          </Text>
-        </View>
-        <IconButton
-          icon="time-outline"
-          label="Past rounds"
-          onPress={() => router.navigate('/rounds')}
-        />
-        <Button
-          kind="quiet"
-          label="Finish"
-          onPress={() => setIsFinishing(true)}
-          style={styles.finish}
-        />
-      </View>
+      <RoundHeader card={card} onFinish={() => setIsFinishing(true)} />
       <HoleStrip card={card} />
       <DoubleTapGuard testID="putt-pad" step={step} style={styles.pad}>
         <HoleHero card={card} />
@@ -89,8 +67,5 @@ export function ActiveRound({ card }: { card: Scorecard }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  finish: { paddingHorizontal: 0 },
   pad: { flexGrow: 1, gap: SPACE.gap, marginBottom: -SPACE.small },
 });

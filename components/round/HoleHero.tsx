@@ -1,35 +1,52 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { LozengeRule } from '@/components/ui/ornaments';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { currentHoleOf } from '@/lib/rounds/play';
+import { currentHoleOf, latestPlayedHoleOf } from '@/lib/rounds/play';
+import { formatStrokesGained } from '@/lib/rounds/strokesGained';
+import { totalStrokesGained } from '@/lib/rounds/totals';
 import { describeHole } from '@/lib/rounds/words';
 import type { Putt, Scorecard } from '@/types/round';
 import { PuttChips } from './PuttChips';
 import { PuttEditor } from './PuttEditor';
 
+/** On a shorter screen the hole gives up its frame, so that the keys stay in sight. */
+const TALL_SCREEN = 740;
+
+/** Confirms what was just logged, since the round moves on at once. */
+function describeLatestHole(card: Scorecard): string {
+  const hole = latestPlayedHoleOf(card);
+  if (!hole) return 'Play well';
+  const summary = `Hole ${hole.number}: ${describeHole(hole)}`;
+  if (card.round.mode === 'logOnly' || hole.putts.length === 0) return summary;
+  return `${summary}, ${formatStrokesGained(totalStrokesGained(hole.putts))}`;
+}
+
 /** The current hole, with the putts logged on it so far. */
 export function HoleHero({ card }: { card: Scorecard }): ReactNode {
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const [editedPutt, setEditedPutt] = useState<Putt | null>(null);
   const hole = currentHoleOf(card);
-  const hasEnding = hole.status === 'chipIn' || hole.status === 'pickUp';
-  return (
-    <Card kind="hero" style={styles.hero}>
-      <View>
-        <Text role="heading" variant="hero" tone="accent" centred>
-          {`Hole ${hole.number}`}
-        </Text>
-        {hasEnding && (
-          <Text variant="caps" tone="secondary" centred>
-            {describeHole(hole)}
-          </Text>
-        )}
-      </View>
+  const contents = (
+    <>
+      <Text role="heading" variant={isTall ? 'hero' : 'title'} tone="accent">
+        {`Hole ${hole.number}`}
+      </Text>
+      {isTall && <LozengeRule />}
       {hole.putts.length > 0 && <PuttChips putts={hole.putts} onEdit={setEditedPutt} />}
+      {hole.status !== 'unfinished' && <Text tone="secondary">{describeLatestHole(card)}</Text>}
       {editedPutt && (
         <PuttEditor card={card} putt={editedPutt} onClose={() => setEditedPutt(null)} />
       )}
+    </>
+  );
+  if (!isTall) return <Row style={styles.line}>{contents}</Row>;
+  return (
+    <Card kind="hero" style={styles.hero}>
+      {contents}
     </Card>
   );
 }
@@ -37,12 +54,9 @@ export function HoleHero({ card }: { card: Scorecard }): ReactNode {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
-    columnGap: SPACE.card,
     paddingVertical: SPACE.small,
   },
+  line: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between' },
 });

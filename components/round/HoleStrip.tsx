@@ -5,7 +5,7 @@ import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
-import { holesOf, type Hole } from '@/lib/rounds/holes';
+import { holesOf, wasPlayed, type Hole } from '@/lib/rounds/holes';
 import { describeHole, holeMark } from '@/lib/rounds/words';
 import { useAppDispatch } from '@/store/hooks';
 import { holeChosen } from '@/store/roundActions';
@@ -65,7 +65,7 @@ function HoleBox({ hole, isCurrent, onPress }: HoleBoxProps): ReactNode {
       <Text variant="caps" tone={isCurrent ? 'accent' : 'secondary'}>
         {hole.number}
       </Text>
-      <Text variant="smallFigure" tone={hole.status === 'notPlayed' ? 'secondary' : 'text'}>
+      <Text variant="smallFigure" tone={wasPlayed(hole) ? 'text' : 'secondary'}>
         {holeMark(hole)}
       </Text>
     </Tappable>

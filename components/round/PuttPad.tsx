@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { GROW, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatDistance, spoken } from '@/lib/format/distance';
 import {
   currentDraftOf,
@@ -26,6 +27,7 @@ import { useRoundChange } from './useRoundChange';
 /** Asks for the one thing that the putt in hand still lacks: its length, its outcome or its leave. */
 export function PuttPad({ card }: { card: Scorecard }): ReactNode {
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const change = useRoundChange(card.round.id);
   const hole = currentHoleOf(card);
   const draft = currentDraftOf(card);
@@ -68,13 +70,17 @@ export function PuttPad({ card }: { card: Scorecard }): ReactNode {
 
   const putt = `Putt ${hole.putts.length + 1}`;
   const length = formatDistance(draft.lie.startDistM, units);
+  // Large text stacks these choices, which would push the compass out of sight.
+  const slope = (
+    <SlopeChoices
+      value={draft.lie.slopeBand}
+      onChange={(band) => change((latest) => logSlope(latest, band))}
+    />
+  );
   return (
     <>
       <Prompt spokenText={`${putt} from ${spoken(length)}`}>{`${putt} from ${length}`}</Prompt>
-      <SlopeChoices
-        value={draft.lie.slopeBand}
-        onChange={(band) => change((latest) => logSlope(latest, band))}
-      />
+      {!hasLargeText && slope}
       <OutcomeCompass
         onOutcome={(outcome) => change((latest, id) => logOutcome(latest, outcome, id))}
         lowerLeft={<CornerKey label="Pick up" onPress={pickUp} />}
@@ -85,6 +91,7 @@ export function PuttPad({ card }: { card: Scorecard }): ReactNode {
           />
         }
       />
+      {hasLargeText && slope}
     </>
   );
 }

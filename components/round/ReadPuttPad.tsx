@@ -7,6 +7,8 @@ import { SPACE } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { goToHole, logLeave, logOutcome } from '@/lib/rounds/play';
 import { askForLeave } from '@/lib/rounds/words';
+import { useAppDispatch } from '@/store/hooks';
+import { changeUndone } from '@/store/roundActions';
 import type { Draft } from '@/types/round';
 import { DistanceGrid } from './DistanceGrid';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -26,6 +28,7 @@ function returnToRound(): void {
 
 /** Logs a read putt at the foot of its Result, and goes back to the round by itself. */
 export function ReadPuttPad({ roundId, draft }: Props): ReactNode {
+  const dispatch = useAppDispatch();
   const change = useRoundChange(roundId);
   const leaveQuestion = draft.miss && askForLeave(draft.miss);
   useAnnouncement(leaveQuestion);
@@ -46,12 +49,16 @@ export function ReadPuttPad({ roundId, draft }: Props): ReactNode {
         <Text variant="row" maxFontSizeMultiplier={KEY_GROWTH_LIMIT} style={styles.question}>
           {leaveQuestion ?? `Hole ${draft.hole}. Where did it finish?`}
         </Text>
-        <Button
-          kind="quiet"
-          label="Save"
-          spokenLabel="Save, and log it later"
-          onPress={returnToRound}
-        />
+        {draft.miss ? (
+          <Button kind="quiet" label="Undo" onPress={() => dispatch(changeUndone(roundId))} />
+        ) : (
+          <Button
+            kind="quiet"
+            label="Save"
+            spokenLabel="Save, and log it later"
+            onPress={returnToRound}
+          />
+        )}
       </View>
       {draft.miss ? (
         <DistanceGrid kind="leave" onDistance={chooseLeave} />

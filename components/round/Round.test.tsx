@@ -86,7 +86,8 @@ test('Log only offers no read and no live strokes gained', async () => {
 });
 
 test('a read putt is logged on its Result with its length, slope and break', async () => {
-  const { store } = await openRound();
+  const { store, standIns } = await openRound();
+  standIns.simulator.change({ camera: 'denied' });
   const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
   await act(async () => router.push(`/result/${store.dispatch(readComputed(survey, 'level')).id}`));
   await tap('Missed left', '0.5 metres');

@@ -40,3 +40,7 @@ export function holesOf(card: Scorecard, firstNumber = 1): Hole[] {
 export function isOpen({ status }: Hole): boolean {
   return status === 'notPlayed' || status === 'unfinished';
 }
+
+export function wasPlayed({ status }: Hole): boolean {
+  return status !== 'notPlayed';
+}

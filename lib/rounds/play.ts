@@ -10,7 +10,7 @@ import type {
   SlopeBand,
 } from '@/types/round';
 import { slopeBandOf } from './bands';
-import { holeOf, holesOf, isMiss, isOpen, type Hole } from './holes';
+import { holeOf, holesOf, isMiss, isOpen, wasPlayed, type Hole } from './holes';
 import { withHole, type Stroke } from './withHole';
 
 export function lieAt(startDistM: number): Lie {
@@ -36,6 +36,11 @@ export function currentDraftOf(card: Scorecard): Draft | null {
 /** The first hole that can take a putt, from the current one on. */
 export function nextOpenHoleOf(card: Scorecard): Hole | undefined {
   return holesOf(card, card.round.currentHole).find(isOpen);
+}
+
+/** The nearest hole with anything logged, from the current one back. */
+export function latestPlayedHoleOf(card: Scorecard): Hole | undefined {
+  return holesOf(card, card.round.currentHole + 1).findLast(wasPlayed);
 }
 
 export function goToHole(card: Scorecard, currentHole: number): Scorecard {
@@ -96,10 +101,10 @@ export function endHole(card: Scorecard, ending: HoleEnding): Scorecard {
 
 /** The card one logging tap earlier, judged from the card alone. Null when nothing is logged. */
 export function stepBack(card: Scorecard): Scorecard | null {
-  const { draft, currentHole } = card.round;
+  const { draft } = card.round;
   if (draft) return withDraft(goToHole(card, draft.hole), draft.miss ? draft.lie : null);
 
-  const hole = holesOf(card, currentHole + 1).findLast(({ status }) => status !== 'notPlayed');
+  const hole = latestPlayedHoleOf(card);
   if (!hole) return null;
   const onHole = goToHole(card, hole.number);
   const last = hole.putts.at(-1);
