@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -58,6 +59,7 @@ export function LevelSteps({ state, controls, onClose }: Props): ReactNode {
       }
       controls={controls}
     >
+      {isTaken && <StatusBar style="dark" />}
       <Prompt {...prompt} />
     </CameraShell>
   );

@@ -9,9 +9,9 @@
 import { sum } from 'simple-statistics';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '@/lib/constants';
 import { LeastSquares } from '@/lib/maths/leastSquares';
+import { distanceBetween, turnPoint } from '@/lib/maths/point';
 import type { LevelCalibration } from '@/types/calibration';
-import { turned } from './heading';
-import { distanceBetween, type Rest } from './rest';
+import type { Rest } from './rest';
 import { fitSensorOffset } from './sensorOffset';
 
 export const CALIBRATION_REST_COUNT = 4;
@@ -32,7 +32,7 @@ export function isHalfTurn(from: Rest, to: Rest): boolean {
 }
 
 export function isSameSpot(from: Rest, to: Rest): boolean {
-  return distanceBetween(from, to) < SAME_SPOT_M;
+  return distanceBetween(from.placeM, to.placeM) < SAME_SPOT_M;
 }
 
 /** Null where the rests don't agree on one slope. */
@@ -49,7 +49,7 @@ export function fitCalibration(rests: Rest[]): LevelCalibration | null {
 
   const [offsetXMps2, offsetYMps2, leanXMps2, leanYMps2] = unknowns;
   const squaredMisfits = rests.map(({ forceMps2: [x, y], headingRad }) => {
-    const lean = turned({ x: leanXMps2, y: leanYMps2 }, -headingRad);
+    const lean = turnPoint({ x: leanXMps2, y: leanYMps2 }, -headingRad);
     return (x - offsetXMps2 - lean.x) ** 2 + (y - offsetYMps2 - lean.y) ** 2;
   });
   const scatterMps2 = Math.sqrt(sum(squaredMisfits) / (2 * rests.length - UNKNOWN_COUNT));

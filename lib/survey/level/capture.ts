@@ -5,12 +5,13 @@
  *   ball       A tap says that this rest, or the next one, is at the ball.
  *   cup        Every rest is a spot on the way, until a tap says that it is at the cup.
  */
+import { distanceBetween } from '@/lib/maths/point';
 import type { LevelCalibration } from '@/types/calibration';
 import type { MotionSample } from '@/types/motion';
 import type { Outcome } from '@/types/outcome';
 import type { Survey } from '@/types/read';
 import { CALIBRATION_REST_COUNT, fitCalibration, isHalfTurn, isSameSpot } from './calibration';
-import { distanceBetween, type Rest } from './rest';
+import type { Rest } from './rest';
 import { RestTracker, type RestEvent } from './restTracker';
 import { surveyRests, type SurveyProblem } from './survey';
 
@@ -117,7 +118,8 @@ export class LevelCapture {
   }
 
   private takeSpotOrCup(rest: Rest, calibration: LevelCalibration): void {
-    if (distanceBetween(this.rests[this.rests.length - 1], rest) < NUDGE_M) this.rests.pop();
+    const last = this.rests[this.rests.length - 1];
+    if (distanceBetween(last.placeM, rest.placeM) < NUDGE_M) this.rests.pop();
     this.rests.push(rest);
     const isCup = this.state.phone === 'awaited';
     this.show({ phone: 'taken', outcome: isCup ? surveyRests(this.rests, calibration) : null });

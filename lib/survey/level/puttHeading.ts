@@ -4,7 +4,8 @@
  */
 import { mean } from 'simple-statistics';
 import { RAD_PER_DEG } from '@/lib/constants';
-import { headingOf, turned } from './heading';
+import { turnPoint } from '@/lib/maths/point';
+import { headingOf } from './heading';
 import type { Rest } from './rest';
 
 /** How well a golfer points a phone at the cup by eye. */
@@ -15,8 +16,8 @@ const POINTED_WITHIN_RAD = 20 * RAD_PER_DEG;
 
 export interface PuttHeading {
   headingRad: number;
-  /** How far the two witnesses disagree. */
-  strayRad: number;
+  /** How far the two witnesses disagree, beyond what their usual errors explain. */
+  doubtRad: number;
 }
 
 function angleBetween(fromRad: number, toRad: number): number {
@@ -34,12 +35,15 @@ export function findPuttHeading(rests: Rest[], cup: Rest): PuttHeading | null {
   );
 
   const lengthM = Math.hypot(cup.placeM.x, cup.placeM.y);
-  const cupFromTopEdgeM = turned({ x: 0, y: lengthM }, straysRad[0]);
+  const cupFromTopEdgeM = turnPoint({ x: 0, y: lengthM }, straysRad[0]);
   if (Math.abs(cupFromTopEdgeM.x) - cupFromTopEdgeM.y > 2 * Math.sqrt(cup.varianceM2)) return null;
 
   const pointingVariance = POINTING_DOUBT_RAD ** 2 / pointedRad.length;
   const travelVariance = cup.varianceM2 / lengthM ** 2;
   const pointingShare = travelVariance / (travelVariance + pointingVariance);
   const strayRad = mean(pointedRad);
-  return { headingRad: travelRad - pointingShare * strayRad, strayRad };
+  return {
+    headingRad: travelRad - pointingShare * strayRad,
+    doubtRad: Math.sqrt(Math.max(0, strayRad ** 2 - pointingVariance - travelVariance)),
+  };
 }

@@ -2,9 +2,9 @@
  * A rest is one laying of the phone on the grass. Legs chain rests together, so each has a place and a
  * heading in the level axes of the chain's first rest. Only differences between rests mean anything.
  */
+import { turnPoint } from '@/lib/maths/point';
 import { compose, noRotation } from '@/lib/maths/rotation';
 import type { Point, Rotation, Vector3 } from '@/types/geometry';
-import { turned } from './heading';
 import type { Leg } from './leg';
 
 export interface Pose {
@@ -30,7 +30,7 @@ export const FIRST_POSE: Pose = {
 };
 
 export function poseAfter(from: Pose, leg: Leg): Pose {
-  const moveM = turned(leg.moveM, from.headingRad);
+  const moveM = turnPoint(leg.moveM, from.headingRad);
   return {
     placeM: { x: from.placeM.x + moveM.x, y: from.placeM.y + moveM.y },
     headingRad: from.headingRad + leg.turnRad,
@@ -44,12 +44,8 @@ export function seenFrom(origin: Pose, rest: Rest): Rest {
   const moveM = { x: rest.placeM.x - origin.placeM.x, y: rest.placeM.y - origin.placeM.y };
   return {
     ...rest,
-    placeM: turned(moveM, -origin.headingRad),
+    placeM: turnPoint(moveM, -origin.headingRad),
     headingRad: rest.headingRad - origin.headingRad,
     varianceM2: rest.varianceM2 - origin.varianceM2,
   };
-}
-
-export function distanceBetween(a: Pose, b: Pose): number {
-  return Math.hypot(b.placeM.x - a.placeM.x, b.placeM.y - a.placeM.y);
 }

@@ -5,6 +5,7 @@
  * so one that was laid askew still gives the right grade. Between rests the grade changes linearly.
  */
 import { mean } from 'simple-statistics';
+import { turnPoint } from '@/lib/maths/point';
 import { interpolate } from '@/lib/maths/scalar';
 import type { LevelCalibration } from '@/types/calibration';
 import type { Point } from '@/types/geometry';
@@ -12,7 +13,7 @@ import type { Outcome } from '@/types/outcome';
 import type { SlopeSample, Survey } from '@/types/read';
 import { lengthProblem, type LengthProblem } from '../lengthProblem';
 import { CALIBRATION_REST_COUNT } from './calibration';
-import { headingOf, turned } from './heading';
+import { headingOf } from './heading';
 import { findPuttHeading } from './puttHeading';
 import { seenFrom, type Rest } from './rest';
 
@@ -62,15 +63,13 @@ function sampleBetween(stations: Station[], lengthM: number): SlopeSample[] {
   return samples;
 }
 
-/** `strayRad` is the angle between where the top edge pointed and where the phone went. */
-function sideGradeDoubtPct(stations: Station[], lengthM: number, strayRad: number): number {
+function sideGradeDoubtPct(stations: Station[], lengthM: number, headingDoubtRad: number): number {
   const gapsM = stations.slice(1).map(({ alongM }, index) => alongM - stations[index].alongM);
   const seatingPct =
     SEATING_DOUBT_PCT * Math.sqrt(1 / stations.length + 1 / CALIBRATION_REST_COUNT);
   const gapPct = GAP_DOUBT_PCT_PER_M * Math.max(0, Math.max(...gapsM) - SAFE_GAP_M);
-  const pointingPct = mean(
-    stations.map(({ gradePct }) => turned(gradePct, -strayRad).x - gradePct.x),
-  );
+  const steepnessPct = mean(stations.map(({ gradePct }) => Math.hypot(gradePct.x, gradePct.y)));
+  const pointingPct = steepnessPct * headingDoubtRad;
   return Math.hypot(seatingPct, gapPct, pointingPct, DOUBT_PCT_PER_M * lengthM);
 }
 
@@ -89,17 +88,17 @@ export function surveyRests(
 
   const stationAt = (alongM: number, rest: Rest): Station => ({
     alongM,
-    gradePct: turned(gradeUnder(rest, calibration), rest.headingRad - putt.headingRad),
+    gradePct: turnPoint(gradeUnder(rest, calibration), rest.headingRad - putt.headingRad),
   });
   const spots = fromBall.slice(1, -1).flatMap((rest) => {
-    const { x, y } = turned(rest.placeM, -headingOf(cup.placeM));
+    const { x, y } = turnPoint(rest.placeM, -headingOf(cup.placeM));
     const isNear = Math.abs(x) < FARTHEST_ASIDE_M + Math.sqrt(rest.varianceM2);
     return isNear && y > 0 && y < lengthM ? [stationAt(y, rest)] : [];
   });
   spots.sort((a, b) => a.alongM - b.alongM);
   const stations = [stationAt(0, ball), ...spots, stationAt(lengthM, cup)];
   const doubt = {
-    sideGradePct: sideGradeDoubtPct(stations, lengthM, putt.strayRad),
+    sideGradePct: sideGradeDoubtPct(stations, lengthM, putt.doubtRad),
     lengthM: Math.sqrt(cup.varianceM2),
   };
   return { ok: true, value: { lengthM, samples: sampleBetween(stations, lengthM), doubt } };
