@@ -1,0 +1,90 @@
+/** The walk's work on each frame. It runs on the camera's thread, and no pixel leaves it. */
+import {
+  createReducedLuma,
+  reduceLuma,
+  toFramePx,
+  type ReducedLuma,
+} from '@/lib/vision/reduceLuma';
+import type { FrameInfo, FrameJob, LumaFrame } from '@/types/camera';
+import type { Point } from '@/types/geometry';
+import { followPatches } from './followPatches';
+import { noMove, scaleMove, type PictureMove } from './pictureMove';
+import { createPatchPool, seedPatches, type PatchPool } from './seedPatches';
+import { sightTarget, type Sighting } from './sightTarget';
+
+/** A prime, so that the pixels that are sampled don't line up in columns. */
+const BRIGHTNESS_STRIDE_PX = 251;
+
+/** Where one spot of turf is in a frame. It keeps its id for as long as it is followed. */
+export interface Track extends Point {
+  id: number;
+}
+
+/** Everything is in pixels of the frame. */
+export interface WalkFindings {
+  /** In rising order of id. */
+  tracks: Track[];
+  /** Since the frame before. Null where the turf could not be followed. */
+  move: PictureMove | null;
+  ball: Sighting | null;
+  cup: Sighting | null;
+  /** In grey levels. They tell why turf can't be followed. */
+  brightness: number;
+  contrast: number;
+}
+
+interface Tracker {
+  image: ReducedLuma;
+  pool: PatchPool;
+  lastTimeS: number;
+  movePerS: PictureMove;
+}
+
+function brightnessOf({ pixels }: ReducedLuma): number {
+  'worklet';
+  let sum = 0;
+  for (let index = 0; index < pixels.length; index += BRIGHTNESS_STRIDE_PX) sum += pixels[index];
+  return sum / Math.ceil(pixels.length / BRIGHTNESS_STRIDE_PX);
+}
+
+function startTracker(firstFrame: FrameInfo): Tracker {
+  'worklet';
+  return {
+    image: createReducedLuma(firstFrame),
+    pool: createPatchPool(),
+    lastTimeS: firstFrame.timeS,
+    movePerS: noMove(),
+  };
+}
+
+function trackFrame(tracker: Tracker, frame: LumaFrame): WalkFindings {
+  'worklet';
+  const { image, pool } = tracker;
+  const elapsedS = frame.timeS - tracker.lastTimeS;
+  tracker.lastTimeS = frame.timeS;
+  reduceLuma(frame, image);
+
+  const found = followPatches(pool.followed, image, scaleMove(tracker.movePerS, elapsedS));
+  if (found && elapsedS > 0) tracker.movePerS = scaleMove(found.move, 1 / elapsedS);
+  pool.followed = found ? found.kept : [];
+  const contrast = seedPatches(pool, image);
+
+  return {
+    tracks: pool.followed.map(({ id, x, y }) => ({
+      id,
+      x: toFramePx(x, image),
+      y: toFramePx(y, image),
+    })),
+    move: found && {
+      ...found.move,
+      shiftX: found.move.shiftX * image.factor,
+      shiftY: found.move.shiftY * image.factor,
+    },
+    ball: sightTarget(frame, 'ball'),
+    cup: sightTarget(frame, 'cup'),
+    brightness: brightnessOf(image),
+    contrast,
+  };
+}
+
+export const walkJob: FrameJob<Tracker, WalkFindings> = { start: startTracker, step: trackFrame };
