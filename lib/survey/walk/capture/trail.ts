@@ -1,0 +1,60 @@
+/**
+ * A rough path for the screen while the golfer walks: the picture's shifts, at a guessed height,
+ * turned by the gyroscope. It is in metres from Mark, with x to the phone's right and y to its top
+ * edge as it was held then. The survey does not use it.
+ */
+import { BALL_RADIUS_M } from '@/lib/constants';
+import { distanceBetween, turnPoint } from '@/lib/maths/point';
+import { lensOf } from '@/lib/vision/lens';
+import type { FrameReport } from '@/types/camera';
+import type { Point } from '@/types/geometry';
+import type { WalkFindings } from '../track/walkJob';
+import { SAMPLE_SPACING_M, USUAL_PHONE_HEIGHT_M } from '../walk';
+
+/** A golfer who holds the phone lower than this at Mark is stooping, and will stand up to walk. */
+const LEAST_WALKING_HEIGHT_M = 0.7;
+
+export class Trail {
+  /** One for each slope sample that the walk has earned. The array is replaced as it grows. */
+  points: Point[] = [{ x: 0, y: 0 }];
+  cup: Point | null = null;
+  private place: Point = { x: 0, y: 0 };
+  private headingRad = 0;
+  private stepPx: Point = { x: 0, y: 0 };
+  private readonly metresPerPx: number;
+
+  /** The ball's size at Mark tells the height. */
+  constructor({ frame, findings: { ball } }: FrameReport<WalkFindings>) {
+    const focalLengthPx = lensOf(frame).fx;
+    const seenHeightM = ball ? (focalLengthPx * BALL_RADIUS_M) / ball.radiusPx : 0;
+    const heightM = seenHeightM > LEAST_WALKING_HEIGHT_M ? seenHeightM : USUAL_PHONE_HEIGHT_M;
+    this.metresPerPx = heightM / focalLengthPx;
+  }
+
+  turn(angleRad: number): void {
+    this.headingRad += angleRad;
+  }
+
+  /** While the turf is lost, the golfer is taken to carry on as before. */
+  advance({ move }: WalkFindings): void {
+    // Turf slides toward the phone's left and bottom edges as the phone goes right and ahead.
+    if (move) this.stepPx = { x: move.shiftY, y: move.shiftX };
+    const { x, y } = turnPoint(this.stepPx, this.headingRad);
+    this.place = { x: this.place.x + x * this.metresPerPx, y: this.place.y + y * this.metresPerPx };
+    if (distanceBetween(this.place, this.points[this.points.length - 1]) >= SAMPLE_SPACING_M) {
+      this.points = [...this.points, this.place];
+    }
+  }
+
+  reachCup(): void {
+    this.cup = this.place;
+  }
+
+  get isHalfwayBack(): boolean {
+    return this.cup !== null && distanceBetween(this.place, this.cup) > this.fromMarkM;
+  }
+
+  get fromMarkM(): number {
+    return Math.hypot(this.place.x, this.place.y);
+  }
+}

@@ -1,0 +1,113 @@
+/**
+ * Turns a pixel into a level ray: the world's (x, y) for each unit that the ray drops, from where the
+ * lens was at the frame's middle row. After this step the phone's tilt and turn no longer matter.
+ *
+ * - The lens has a focal length, and bends a ray r focal lengths off centre by 1 + distortion × r².
+ * - Rows are exposed one after another over `readoutS`, while the phone turns and travels.
+ * - A stabiliser slides the picture against `stabiliserShare` of the recent tilt.
+ * - The camera sits slightly tilted from the sensors, about the phone's x and y.
+ */
+import { compose, rotate, rotationBy } from '@/lib/maths/rotation';
+import { interpolate } from '@/lib/maths/scalar';
+import { lensOf, pixelToRay } from '@/lib/vision/lens';
+import type { WalkCalibration, WalkCamera } from '@/types/calibration';
+import type { FrameInfo } from '@/types/camera';
+import type { Point, Vector3 } from '@/types/geometry';
+import type { Reckoning } from './reckon';
+
+/** Misfits are counted in the tracker's pixels, of which a frame is about this many wide. */
+const TRACKER_WIDTH_PX = 320;
+
+/** Midway among phones, so that the fit has least far to go. */
+const USUAL_CAMERA = {
+  distortion: 0,
+  readoutS: 0.02,
+  stabiliserShare: 0.4,
+  tiltXRad: 0,
+  tiltYRad: 0,
+};
+
+export interface Camera extends WalkCamera {
+  /** A frame's time plus this is the sensors' time at its middle row. */
+  clockOffsetS: number;
+}
+
+export interface LevelRay extends Point {
+  /** How many of the tracker's pixels one unit of the ray spans, where it was seen. */
+  scalePx: number;
+}
+
+/** One key frame's moment. */
+export interface Exposure {
+  /** On the camera's clock. */
+  timeS: number;
+  /** The lens's velocity over its height above the turf. */
+  travelPerS: Vector3;
+}
+
+/** The world's direction for the picture's centre, and its change for a unit of the phone's x and y. */
+interface RowView {
+  centre: Vector3;
+  perX: Vector3;
+  perY: Vector3;
+}
+
+export function guessCamera(frame: FrameInfo, known: WalkCalibration | null): WalkCamera {
+  const focalLengthInWidths = lensOf(frame).fx / frame.width;
+  if (!known) return { ...USUAL_CAMERA, focalLengthInWidths };
+  return frame.intrinsics ? { ...known.camera, focalLengthInWidths } : known.camera;
+}
+
+function rowViewAt(timeS: number, camera: Camera, reckoning: Reckoning): RowView {
+  const { attitude, recentTurnRad } = reckoning(timeS + camera.clockOffsetS);
+  const facing = compose(attitude, rotationBy([camera.tiltXRad, camera.tiltYRad, 0]));
+  const slideX = camera.stabiliserShare * recentTurnRad[1];
+  const slideY = -camera.stabiliserShare * recentTurnRad[0];
+  return {
+    centre: rotate(facing, [slideX, slideY, -1]),
+    perX: rotate(facing, [1, 0, 0]),
+    perY: rotate(facing, [0, 1, 0]),
+  };
+}
+
+function levelIn({ centre, perX, perY }: RowView, x: number, y: number): Point {
+  const drop = -(centre[2] + perX[2] * x + perY[2] * y);
+  return {
+    x: (centre[0] + perX[0] * x + perY[0] * y) / drop,
+    y: (centre[1] + perX[1] * x + perY[1] * y) / drop,
+  };
+}
+
+export function levelRays(
+  pixels: Point[],
+  { timeS, travelPerS }: Exposure,
+  frame: FrameInfo,
+  camera: Camera,
+  reckoning: Reckoning,
+): LevelRay[] {
+  const focalLengthPx = camera.focalLengthInWidths * frame.width;
+  const lens = { ...lensOf(frame), fx: focalLengthPx, fy: focalLengthPx };
+  const firstRow = rowViewAt(timeS - camera.readoutS / 2, camera, reckoning);
+  const middleRow = rowViewAt(timeS, camera, reckoning);
+  const lastRow = rowViewAt(timeS + camera.readoutS / 2, camera, reckoning);
+
+  return pixels.map((pixel) => {
+    const straight = pixelToRay(pixel, lens);
+    const bend = 1 + camera.distortion * (straight[0] * straight[0] + straight[1] * straight[1]);
+    const x = straight[0] * bend;
+    const y = straight[1] * bend;
+
+    const rowShare = pixel.y / frame.height - 0.5;
+    const atMiddle = levelIn(middleRow, x, y);
+    const atEdge = levelIn(rowShare < 0 ? firstRow : lastRow, x, y);
+    const edgeShare = 2 * Math.abs(rowShare);
+
+    const sinceMiddleS = rowShare * camera.readoutS;
+    const risen = 1 + travelPerS[2] * sinceMiddleS;
+    return {
+      x: interpolate(atMiddle.x, atEdge.x, edgeShare) * risen + travelPerS[0] * sinceMiddleS,
+      y: interpolate(atMiddle.y, atEdge.y, edgeShare) * risen + travelPerS[1] * sinceMiddleS,
+      scalePx: (camera.focalLengthInWidths * TRACKER_WIDTH_PX) / (bend * bend),
+    };
+  });
+}

@@ -1,0 +1,57 @@
+/** How far a walk's survey may be out. Every figure is a standard deviation, and they add in quadrature. */
+import { mean, sum } from 'simple-statistics';
+import type { SurveyDoubt } from '@/types/read';
+import type { Way } from './ends';
+import { strideDurationS, type WalkModel } from './model';
+import type { Station } from './stations';
+
+/** A clean walk does better than these in simulation, but no real green has yet shown that. */
+const LEAST_GRADE_PCT = 0.12;
+const LEAST_LENGTH_SHARE = 0.008;
+/** A fit hides about half of a rough sensor's error in its own unknowns. */
+const HIDDEN_MISFIT = 2;
+
+/** The phone's own error, where no way back cancels it. Once learnt, it still drifts with warmth. */
+const NEW_PHONE_PCT = 1.5;
+const KNOWN_PHONE_PCT = 0.25;
+
+/** A green's grade changes by about this in a metre that the camera did not see. */
+const UNSEEN_PCT_PER_M = 0.6;
+/** The line is well inside the picture when the middle of the seen turf is within this of it. */
+const SEEN_ASIDE_M = 0.25;
+
+const LOST_PCT_PER_S = 0.12;
+const LOST_M_PER_S = 0.04;
+/** How well a golfer centres the ring on something that it does not lock on. */
+const UNSEEN_END_M = 0.1;
+
+/** `stations` are the means of the ways. `isKnown` says that this walk or an earlier one measured the phone. */
+export function doubtOf(
+  model: WalkModel,
+  { ball, cup }: Way,
+  stations: Station[],
+  lengthM: number,
+  isKnown: boolean,
+): SurveyDoubt {
+  const uncancelled = mean(
+    stations.map(({ phoneRight }) => Math.hypot(phoneRight.x, phoneRight.y)),
+  );
+  const unseenM = mean(stations.map(({ x }) => Math.max(0, Math.abs(x) - SEEN_ASIDE_M)));
+  const lostS = sum(
+    model.strides.map((stride, index) => (stride ? 0 : strideDurationS(model.walk, index))),
+  );
+  return {
+    sideGradePct: Math.hypot(
+      Math.max(LEAST_GRADE_PCT, 100 * HIDDEN_MISFIT * model.misfit.grade),
+      uncancelled * (isKnown ? KNOWN_PHONE_PCT : NEW_PHONE_PCT),
+      unseenM * UNSEEN_PCT_PER_M,
+      lostS * LOST_PCT_PER_S,
+    ),
+    lengthM: Math.hypot(
+      lengthM * Math.max(LEAST_LENGTH_SHARE, model.misfit.sizeShare),
+      lostS * LOST_M_PER_S,
+      ball.isSeen ? 0 : UNSEEN_END_M,
+      cup.isSeen ? 0 : UNSEEN_END_M,
+    ),
+  };
+}

@@ -1,0 +1,78 @@
+/** From a finished walk to the survey of its putt, in the putt's frame. `docs/walk.md` has the steps. */
+import { mean } from 'simple-statistics';
+import type { WalkCalibration } from '@/types/calibration';
+import type { Outcome } from '@/types/outcome';
+import type { SlopeSample, Survey } from '@/types/read';
+import { lengthProblem, type LengthProblem } from '../../lengthProblem';
+import { SAMPLE_SPACING_M, type Walk } from '../walk';
+import { doubtOf } from './doubt';
+import { lengthOf, waysOf, type Way } from './ends';
+import { fitWalk } from './fitWalk';
+import { groundPointsOf } from './ground';
+import { calibrationOf, findFalseGrade, withoutFalseGrade } from './learn';
+import type { WalkModel } from './model';
+import { fitStation, gradeAt, meanStation, type Station } from './stations';
+import { asPart, mapInSteps, type Work } from './work';
+
+/** About how much of the time goes on the fit, before the ground is mapped. */
+const FIT_SHARE = 0.85;
+
+/** Either side of the middle of the turf that was seen, and well inside it. */
+const LANES_M = [-0.3, 0, 0.3];
+
+export type SurveyFault = LengthProblem | 'unreadable';
+
+export interface WalkSurvey {
+  survey: Survey;
+  /** What this walk taught about the phone, if anything. */
+  calibration: WalkCalibration | null;
+}
+
+function samplesAt(station: Station): SlopeSample[] {
+  return LANES_M.map((asideM) => {
+    const x = station.x + asideM;
+    const grade = gradeAt(station, x);
+    const z = station.z + (asideM * (station.grade.x + grade.x)) / 2;
+    return { s: station.y, x, y: station.y, z, gradeXPct: 100 * grade.x, gradeYPct: 100 * grade.y };
+  });
+}
+
+/** From ball to cup, the stations that the ways have at each place. Unseen places are left out. */
+function* mapGround(model: WalkModel, ways: Way[], lengthM: number): Work<Station[][]> {
+  const grounds = yield* asPart(
+    mapInSteps(ways, (way) => groundPointsOf(model, way, lengthM)),
+    0,
+    0.3,
+  );
+  const stepCount = Math.round(lengthM / SAMPLE_SPACING_M);
+  const places = Array.from({ length: stepCount + 1 }, (_, step) => (lengthM * step) / stepCount);
+  const rowAt = (y: number): Station[] => grounds.flatMap((points) => fitStation(points, y) ?? []);
+  const rows = yield* asPart(mapInSteps(places, rowAt), 0.3, 1);
+  return rows.filter((row) => row.length > 0);
+}
+
+/** `known` is what an earlier walk taught about this phone. */
+export function* surveyWalk(
+  walk: Walk,
+  known: WalkCalibration | null,
+): Work<Outcome<WalkSurvey, SurveyFault>> {
+  const model = yield* asPart(fitWalk(walk, known), 0, FIT_SHARE);
+  if (!model) return { ok: false, problem: 'unreadable' };
+
+  const ways = waysOf(model);
+  const lengthM = mean(ways.map(lengthOf));
+  const problem = lengthProblem(lengthM);
+  if (problem) return { ok: false, problem };
+
+  const rows = yield* asPart(mapGround(model, ways, lengthM), FIT_SHARE, 1);
+  if (rows.length === 0) return { ok: false, problem: 'unreadable' };
+
+  const falseGrade = findFalseGrade(rows);
+  const calibration = falseGrade && calibrationOf(model, falseGrade);
+  const stations = rows.map((row) =>
+    withoutFalseGrade(meanStation(row), falseGrade ?? { x: 0, y: 0 }),
+  );
+  const doubt = doubtOf(model, ways[0], stations, lengthM, (calibration ?? known) !== null);
+  const survey = { lengthM, samples: stations.flatMap(samplesAt), doubt };
+  return { ok: true, value: { survey, calibration } };
+}
