@@ -12,7 +12,7 @@ import { useLevelCapture } from './useLevelCapture';
 
 interface Props {
   onSurvey: (survey: Survey, lastTapAt: Date) => void;
-  onUseWalk?: () => void;
+  onUseWalk: () => void;
   onClose: () => void;
 }
 
@@ -48,7 +48,7 @@ export function LevelRead({ onSurvey, onUseWalk, onClose }: Props): ReactNode {
   }
 
   const shutter = { onPress: pressShutter, disabled: phone === 'awaited' };
-  const walkButton = onUseWalk && <Button kind="quiet" label="Walk read" onPress={onUseWalk} />;
+  const walkButton = <Button kind="quiet" label="Walk read" onPress={onUseWalk} />;
   const recalibrateButton = <Button kind="quiet" label="Calibrate" onPress={() => restart(null)} />;
   const restartButton = <Button kind="quiet" label="Restart" onPress={startOver} />;
   const controls = {

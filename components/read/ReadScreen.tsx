@@ -4,9 +4,11 @@ import { AccessGate } from '@/components/access/AccessGate';
 import { useServices } from '@/components/app/services';
 import { CaptureProblem, type ProblemText } from '@/components/capture/CaptureProblem';
 import { LevelRead } from '@/components/level/LevelRead';
-import { useAppDispatch } from '@/store/hooks';
+import { WalkCapture } from '@/components/walk/WalkCapture';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { readComputed } from '@/store/reads';
-import type { Survey } from '@/types/read';
+import { settingsChanged } from '@/store/settings';
+import type { ReadMethod, Survey } from '@/types/read';
 import { isPastReadLimit, TOOK_TOO_LONG } from './readLimit';
 
 const NO_PUTT_DROPS: ProblemText = {
@@ -19,7 +21,7 @@ const NO_PUTT_DROPS: ProblemText = {
 function Reading(): ReactNode {
   const dispatch = useAppDispatch();
   const { now } = useServices();
-  const method = 'level';
+  const method = useAppSelector(({ settings }) => settings.readMethod);
   const [problem, setProblem] = useState<ProblemText | null>(null);
 
   function finish(survey: Survey, lastTapAt: Date): void {
@@ -29,12 +31,20 @@ function Reading(): ReactNode {
     else setProblem(NO_PUTT_DROPS);
   }
 
+  function switchTo(readMethod: ReadMethod): void {
+    dispatch(settingsChanged({ readMethod }));
+  }
+
   if (problem) {
     return (
       <CaptureProblem problem={problem} onRetry={() => setProblem(null)} onClose={router.back} />
     );
   }
-  return <LevelRead onSurvey={finish} onClose={router.back} />;
+  return method === 'walk' ? (
+    <WalkCapture onSurvey={finish} onUseLevel={() => switchTo('level')} onClose={router.back} />
+  ) : (
+    <LevelRead onSurvey={finish} onUseWalk={() => switchTo('walk')} onClose={router.back} />
+  );
 }
 
 /** One read, from its capture to its stored result. */

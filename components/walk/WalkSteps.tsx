@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { CameraScreen } from '@/components/camera/CameraScreen';
+import { Prompt } from '@/components/camera/Prompt';
+import { Shutter } from '@/components/camera/Shutter';
+import { StatusPill } from '@/components/camera/StatusPill';
+import { StepCounter } from '@/components/camera/StepCounter';
+import { Button } from '@/components/ui/Button';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { targetOf, type WalkStatus } from '@/lib/survey/walk/capture/walkInProgress';
+import { walkJob } from '@/lib/survey/walk/track/walkJob';
+import { useAppSelector } from '@/store/hooks';
+import { TargetRing } from './TargetRing';
+import type { LiveWalk } from './useWalk';
+import { WalkStrip } from './WalkStrip';
+import { READ_NOW_DETAIL, STEP_WORDS, WARNINGS } from './walkWords';
+
+/** 4:3 sees the most turf either side of the line, and the tracker has no use for more pixels. */
+const FRAME_SIZE = { width: 640, height: 480 };
+
+interface Props {
+  live: LiveWalk;
+  onRestart: () => void;
+  onUseLevel: () => void;
+  onClose: () => void;
+}
+
+function WalkPill({ step, isLocked, warning }: WalkStatus): ReactNode {
+  const { seeking, locked } = STEP_WORDS[step];
+  const news = warning ? WARNINGS[warning] : isLocked ? locked : null;
+  useAnnouncement(news);
+  if (!news) return <StatusPill label={seeking} />;
+  return <StatusPill kind={warning ? 'warning' : 'good'} label={news} />;
+}
+
+/** Mark, walk out and walk back, over the live camera. */
+export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): ReactNode {
+  const { walk, status, viewfinder } = live;
+  const { step } = status;
+  const words = STEP_WORDS[step];
+  const isPhoneKnown = useAppSelector(({ calibration }) => calibration.walk !== null);
+  const canReadNow = isPhoneKnown && step === 'back';
+
+  return (
+    <CameraScreen
+      job={walkJob}
+      frameSize={FRAME_SIZE}
+      onReport={live.takeReport}
+      isFocusLocked={step !== 'mark'}
+      onFailure={() => live.fail('cameraFailed')}
+      onClose={onClose}
+      status={<WalkPill {...status} />}
+      corner={<StepCounter step={words.number} of={STEP_WORDS.back.number} />}
+      overlay={
+        <TargetRing viewfinder={viewfinder} lockedOn={status.isLocked ? targetOf(step) : null} />
+      }
+      stage={<WalkStrip walk={walk} viewfinder={viewfinder} />}
+      controls={
+        <Shutter
+          label={words.shutter}
+          disabled={!status.canTap}
+          onPress={live.tap}
+          left={
+            step === 'mark' ? (
+              <Button kind="quiet" label="Level read" onPress={onUseLevel} />
+            ) : (
+              <Button kind="quiet" label="Restart" onPress={onRestart} />
+            )
+          }
+          right={canReadNow && <Button kind="quiet" label="Read now" onPress={live.readNow} />}
+        />
+      }
+    >
+      <Prompt
+        step={`walk-${step}`}
+        title={words.title}
+        detail={canReadNow ? READ_NOW_DETAIL : words.detail}
+      />
+    </CameraScreen>
+  );
+}
