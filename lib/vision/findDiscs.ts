@@ -148,12 +148,15 @@ function measureCandidate(image: LumaImage, blob: Ellipse, search: DiscSearch): 
   return clearest;
 }
 
-function covers(disc: Ellipse, point: Point): boolean {
+export function isCovered(point: Point, outlines: Ellipse[]): boolean {
   'worklet';
-  return Math.hypot((point.x - disc.x) / disc.radiusXPx, (point.y - disc.y) / disc.radiusYPx) < 1;
+  return outlines.some(
+    ({ x, y, radiusXPx, radiusYPx }) =>
+      Math.hypot((point.x - x) / radiusXPx, (point.y - y) / radiusYPx) < 1,
+  );
 }
 
-function suits(disc: Disc, search: DiscSearch): boolean {
+export function suits(disc: Disc, search: DiscSearch): boolean {
   'worklet';
   const { left, top, right, bottom } = search.window;
   const stretch = disc.radiusXPx / (disc.radiusYPx * search.aspect);
@@ -162,8 +165,8 @@ function suits(disc: Disc, search: DiscSearch): boolean {
   return isInWindow && isInRange && stretch < ASPECT_TOLERANCE && stretch > 1 / ASPECT_TOLERANCE;
 }
 
-/** The discs that suit a search, the clearest first. */
-export function findDiscs(image: LumaImage, search: DiscSearch): Disc[] {
+/** The discs that suit a search, the clearest first, other than those already `known`. */
+export function findDiscs(image: LumaImage, search: DiscSearch, known: Ellipse[] = []): Disc[] {
   'worklet';
   let candidates: Candidate[] = [];
   for (let px = Math.max(1, search.leastRadiusPx); px < search.mostRadiusPx; px *= 2) {
@@ -175,11 +178,10 @@ export function findDiscs(image: LumaImage, search: DiscSearch): Disc[] {
   const discs: Disc[] = [];
   for (const candidate of candidates) {
     if (tried.length === MOST_CANDIDATES) break;
-    if (tried.some((outline) => covers(outline, candidate))) continue;
+    if (isCovered(candidate, known) || isCovered(candidate, tried)) continue;
     const disc = measureCandidate(image, candidate, search);
     tried.push(disc ?? candidate);
-    if (!disc || !suits(disc, search) || discs.some((other) => covers(other, disc))) continue;
-    discs.push(disc);
+    if (disc && suits(disc, search) && !isCovered(disc, known.concat(discs))) discs.push(disc);
   }
   return discs.sort((a, b) => clarityOf(b) - clarityOf(a));
 }

@@ -1,0 +1,32 @@
+import { magnitude, subtract } from '@/lib/maths/vector';
+import { attitudeAtRest } from '@/lib/motion/attitude';
+import type { FrameInfo } from '@/types/camera';
+import type { Vector3 } from '@/types/geometry';
+import { fitDecelerationMps2 } from './fitDeceleration';
+import { levellingLens } from './levellingLens';
+import { placeBySize } from './placeBySize';
+import { placeOnGround } from './placeOnGround';
+import { judgeRoll, type RollOutcome } from './roll';
+import type { Sighting } from './sighting';
+
+/** The one still camera that a whole run has been carried into. */
+export interface Viewpoint {
+  frame: FrameInfo;
+  /** What its accelerometer feels, which points up. */
+  forceMps2: Vector3;
+  /** What an earlier walk learnt of the lens. It is used where the frame has no intrinsics. */
+  walkedFocalLengthInWidths: number | null;
+}
+
+/** Green speed from a ball's sightings, from its release to its rest. */
+export function measureRoll(run: Sighting[], viewpoint: Viewpoint): RollOutcome {
+  const { frame, forceMps2, walkedFocalLengthInWidths } = viewpoint;
+  const attitude = attitudeAtRest(forceMps2);
+  const lens = frame.intrinsics ?? levellingLens(run, frame, attitude, walkedFocalLengthInWidths);
+  const places = placeOnGround(placeBySize(run, lens, attitude));
+  if (!places) return { ok: false, problem: { cause: 'lostSight' } };
+
+  const rollDistM = magnitude(subtract(places[places.length - 1], places[0]));
+  const timesS = run.map(({ timeS }) => timeS);
+  return judgeRoll(rollDistM, fitDecelerationMps2(places, timesS));
+}
