@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { Scrubbable } from '@/components/ui/Scrubbable';
 import { Text } from '@/components/ui/Text';
 import { SERIF, usePalette } from '@/components/ui/theme';
 import { roundDate } from '@/lib/rounds/words';
@@ -16,9 +15,6 @@ const AXIS_LABEL_GAP = 10;
 
 /** Past this many rounds the dots would touch, and a running average takes their place. */
 const MOST_DOTS = 30;
-
-/** A finger that moves this far sideways drags the chart. One that moves up or down scrolls the page. */
-const DRAG_SLOP = 8;
 
 interface Props {
   trend: TrendPoint[];
@@ -41,14 +37,6 @@ export function TrendChart({ trend, zeroLabel, chosenIndex, onChoose }: Props): 
   const isCrowded = trend.length > MOST_DOTS;
   const chosen = plot.dots[chosenIndex];
 
-  const chooseAt = ({ x }: { x: number }): void => onChoose(plot.indexAt(x));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
-    .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
-    .onUpdate(chooseAt);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_SLOP).onStart(chooseAt);
-
   function dateUnder(index: number, anchor: 'start' | 'middle' | 'end'): ReactNode {
     return (
       <SvgText x={plot.dots[index].x} y={HEIGHT - 4} textAnchor={anchor} fill={palette.secondary}>
@@ -58,51 +46,49 @@ export function TrendChart({ trend, zeroLabel, chosenIndex, onChoose }: Props): 
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
-      <View
-        aria-hidden
-        testID="trend-chart"
-        collapsable={false}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <Svg width={width} height={HEIGHT}>
-          <G fontFamily={SERIF} fontSize={13}>
-            {plot.gridLines.map(({ sg, y }) => (
-              <GridLine key={sg} sg={sg} y={y} right={right} zeroLabel={zeroLabel} />
-            ))}
-            {dateUnder(0, trend.length === 1 ? 'middle' : 'start')}
-            {trend.length > 1 && dateUnder(trend.length - 1, 'end')}
+    <Scrubbable
+      aria-hidden
+      testID="trend-chart"
+      onScrub={(x) => onChoose(plot.indexAt(x))}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={HEIGHT}>
+        <G fontFamily={SERIF} fontSize={13}>
+          {plot.gridLines.map(({ sg, y }) => (
+            <GridLine key={sg} sg={sg} y={y} right={right} zeroLabel={zeroLabel} />
+          ))}
+          {dateUnder(0, trend.length === 1 ? 'middle' : 'start')}
+          {trend.length > 1 && dateUnder(trend.length - 1, 'end')}
+        </G>
+        <Line x1={chosen.x} x2={chosen.x} y1={top} y2={bottom} stroke={palette.outline} />
+        {isCrowded ? (
+          <G fill="none" strokeLinejoin="round">
+            <Path d={plot.roundsPath} stroke={palette.outline} strokeWidth={0.5} />
+            <Path d={plot.averagePath} stroke={palette.accent} strokeWidth={2} />
           </G>
-          <Line x1={chosen.x} x2={chosen.x} y1={top} y2={bottom} stroke={palette.outline} />
-          {isCrowded ? (
-            <G fill="none" strokeLinejoin="round">
-              <Path d={plot.roundsPath} stroke={palette.outline} strokeWidth={0.5} />
-              <Path d={plot.averagePath} stroke={palette.accent} strokeWidth={2} />
-            </G>
-          ) : (
-            <G stroke={palette.accent} strokeWidth={2} strokeLinejoin="round">
-              <Path d={plot.roundsPath} fill="none" />
-              {plot.dots.map(({ x, y }, index) => (
-                <Circle key={index} cx={x} cy={y} r={2} fill={palette.accent} />
-              ))}
-            </G>
-          )}
-          <Circle
-            cx={chosen.x}
-            cy={chosen.y}
-            r={6}
-            fill={palette.card}
-            stroke={palette.text}
-            strokeWidth={2.5}
-          />
-        </Svg>
-        {isCrowded && (
-          <Text variant="hint" tone="secondary" centred>
-            The heavy line averages {AVERAGED_ROUND_COUNT} rounds.
-          </Text>
+        ) : (
+          <G stroke={palette.accent} strokeWidth={2} strokeLinejoin="round">
+            <Path d={plot.roundsPath} fill="none" />
+            {plot.dots.map(({ x, y }, index) => (
+              <Circle key={index} cx={x} cy={y} r={2} fill={palette.accent} />
+            ))}
+          </G>
         )}
-      </View>
-    </GestureDetector>
+        <Circle
+          cx={chosen.x}
+          cy={chosen.y}
+          r={6}
+          fill={palette.card}
+          stroke={palette.text}
+          strokeWidth={2.5}
+        />
+      </Svg>
+      {isCrowded && (
+        <Text variant="hint" tone="secondary" centred>
+          The heavy line averages {AVERAGED_ROUND_COUNT} rounds.
+        </Text>
+      )}
+    </Scrubbable>
   );
 }
 

@@ -9,9 +9,6 @@ import { sampleRound } from './sampleRound';
 
 const DAYS_BETWEEN_ROUNDS = 4;
 
-/** The golfer practises one putt before each of this many of the latest rounds. */
-const PRACTISED_ROUND_COUNT = 20;
-
 interface SeasonPlan {
   roundCount: number;
   seed?: number;
@@ -19,6 +16,8 @@ interface SeasonPlan {
   weakness?: Band;
   /** How many of the rounds' latest reads the golfer has kept. Each takes a solve to make. */
   keptReadCount?: number;
+  /** The golfer practises one putt before each of this many of the latest rounds. */
+  practisedPuttCount?: number;
   endsAt?: Date;
 }
 
@@ -27,12 +26,17 @@ interface Season extends Pick<StoredData, 'rounds' | 'putts' | 'reads' | 'tries'
   samples: Record<string, SlopeSample[]>;
 }
 
+function lastOf<Item>(items: Item[], count: number): Item[] {
+  return items.slice(Math.max(0, items.length - count));
+}
+
 /** A simulated golfer's finished rounds and practice. The same plan gives the same season. */
 export function sampleSeason({
   roundCount,
   seed = 1,
   weakness,
   keptReadCount = 20,
+  practisedPuttCount = 20,
   endsAt = new Date('2026-10-01T09:00:00Z'),
 }: SeasonPlan): Season {
   const random = new Random(seed);
@@ -40,16 +44,12 @@ export function sampleSeason({
     const startedAt = subDays(endsAt, (roundCount - index) * DAYS_BETWEEN_ROUNDS);
     return sampleRound(index + 1, startedAt, random, weakness);
   });
-  const practices = cards
-    .slice(-PRACTISED_ROUND_COUNT)
-    .map(({ round }, index, { length }) =>
-      samplePractice(`${round.id}-practice`, round.startedAt, index / length, random),
-    );
+  const practices = lastOf(cards, practisedPuttCount).map(({ round }, index, { length }) =>
+    samplePractice(`${round.id}-practice`, round.startedAt, index / length, random),
+  );
 
-  const roundReads = cards
-    .flatMap(({ readPutts }) => readPutts)
-    .filter((_, index, { length }) => index >= length - keptReadCount)
-    .map(solveRead);
+  const readPutts = cards.flatMap((card) => card.readPutts);
+  const roundReads = lastOf(readPutts, keptReadCount).map(solveRead);
   const reads = [...practices, ...roundReads].sort(
     (first, second) => Date.parse(first.read.createdAt) - Date.parse(second.read.createdAt),
   );

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { guessesOf } from '@/dev/testing/smallSeason';
+import { eyeOf, flawOf, judgedGuesses } from './eye';
+
+/** Guesses at a putt that is aimed a metre right, so that each is also the percentage seen. */
+const seeing = (...guessesCm) => guessesOf(...guessesCm.map((guessCm) => [guessCm, 100]));
+
+test('four guesses are too few', () => {
+  expect(eyeOf(seeing(50, 50, 50, 50))).toBeNull();
+});
+
+test('one wild guess does not move the break seen', () => {
+  expect(eyeOf(seeing(70, 70, -300, 70, 70)).rightToLeft.share).toBe(0.7);
+});
+
+test('a way of breaking that was never guessed at has no figure', () => {
+  expect(eyeOf(seeing(70, 70, 70, 70, 70)).leftToRight).toEqual({ guessCount: 0, share: null });
+});
+
+test.each([
+  ['improving', [50, 50, 90, 90, 90]],
+  ['steady', [80, 80, 82, 82, 82]],
+  ['slipping', [90, 90, 60, 60, 60]],
+  ['slipping', [90, 90, 150, 150, 150]],
+])('the eye is %s when it sees %j', (progress, guessesCm) => {
+  expect(eyeOf(seeing(...guessesCm)).progress).toBe(progress);
+});
+
+test.each([
+  [-20, 10, null],
+  [-20, 10.1, 'tooDoubtful'],
+  [5, 1, 'tooStraight'],
+])('an aim of %d cm with a range of %d cm has the flaw %s', (aimOffsetCm, aimRangeCm, flaw) => {
+  expect(flawOf({ aimOffsetCm, aimRangeCm })).toBe(flaw);
+});
+
+test('only the latest 40 guesses are judged', () => {
+  const guesses = seeing(...Array(60).fill(30), ...Array(40).fill(90));
+  expect(eyeOf(judgedGuesses(guesses)).rightToLeft).toEqual({ guessCount: 40, share: 0.9 });
+});
+
+test('mirrored guesses swap the two ways of breaking', () => {
+  const row = fc.tuple(fc.integer({ min: 1, max: 200 }), fc.integer({ min: 10, max: 200 }));
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 5 }), (rows) => {
+      const mirrored = rows.map(([guessCm, aimCm]) => [-guessCm, -aimCm]);
+      expect(eyeOf(guessesOf(...mirrored)).leftToRight).toEqual(
+        eyeOf(guessesOf(...rows)).rightToLeft,
+      );
+    }),
+  );
+});
