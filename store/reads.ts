@@ -5,6 +5,7 @@ import type { Read, ReadMethod, SlopeSample, SolvedPutt, Survey, SurveyDoubt } f
 import { freeReadSpent } from './access';
 import { reads } from './collections';
 import type { AppState, AppThunk } from './createStore';
+import { practiceCorrected } from './practice';
 import { readPutInPlay } from './roundActions';
 import { selectRoundAwaitingRead } from './rounds';
 import { samplesSaved } from './samples';
@@ -72,6 +73,7 @@ export function readSolved(
     const isNew = !selectRead(getState(), read.id);
     dispatch(samplesSaved({ readId: read.id, samples }));
     dispatch(reads.saved([read]));
+    if (!isNew) dispatch(practiceCorrected(read));
     if (isNew || selectRoundAwaitingRead(getState(), read.id)) {
       dispatch(readPutInPlay(lieOfRead(read, solved.solution.meanGradePct)));
     }

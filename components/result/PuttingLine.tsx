@@ -12,7 +12,7 @@ export interface DrawnLine {
 interface Props extends DrawnLine {
   view: MapView;
   lengthM: number;
-  /** Dotted and hollow, to set the golfer's own line apart from the read's. */
+  /** Dotted and hollow, to set the golfer's own line apart from the read's, and ended by its ball. */
   isSecond?: boolean;
 }
 
@@ -21,6 +21,7 @@ export function PuttingLine({ view, path, aimOffsetCm, lengthM, isSecond }: Prop
   const palette = usePalette();
   const colour = isSecond ? palette.info : palette.accent;
   const aim = toMap(view, { x: aimOffsetCm / 100, y: lengthM });
+  const finish = toMap(view, path[path.length - 1]);
   return (
     <G fill="none" stroke={colour} strokeLinecap="round" strokeLinejoin="round">
       <Line x1={view.origin.x} y1={view.origin.y} x2={aim.x} y2={aim.y} strokeDasharray="3 6" />
@@ -30,6 +31,7 @@ export function PuttingLine({ view, path, aimOffsetCm, lengthM, isSecond }: Prop
         strokeWidth={3.5}
         strokeDasharray={isSecond ? '0.1 7' : undefined}
       />
+      {isSecond && <Circle cx={finish.x} cy={finish.y} r={5} fill={colour} />}
       <Path
         d={`M${aim.x} ${aim.y - 8} l8 8 l-8 8 l-8 -8 z`}
         fill={isSecond ? palette.card : colour}

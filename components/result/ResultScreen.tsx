@@ -1,10 +1,15 @@
 import { router, Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
+import { GuessView } from '@/components/practice/GuessView';
+import { PracticeTries } from '@/components/practice/PracticeTries';
+import { useReadGuess } from '@/components/practice/useReadGuess';
 import { ReadPuttPad } from '@/components/round/ReadPuttPad';
 import { Button } from '@/components/ui/Button';
 import { Notice, Waiting } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { changeLength } from '@/lib/putt/changeLength';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { readSolved, selectRead, selectSolvedPutt } from '@/store/reads';
@@ -30,7 +35,12 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   const dispatch = useAppDispatch();
   const solved = useAppSelector((state) => selectSolvedPutt(state, read));
   const round = useAppSelector((state) => selectRoundAwaitingRead(state, read.id));
+  const hasLargeText = useHasLargeText();
+  const { isGuessing, guessOffsetCm, reveal } = useReadGuess(read, isFresh);
   if (!solved) return <LoadingRead readId={read.id} />;
+  if (isGuessing) {
+    return <GuessView lengthM={read.lengthM} stimpFt={read.stimpFt} onReveal={reveal} />;
+  }
 
   function resimulate(survey: Survey, stimpFt: number): void {
     if (!dispatch(readSolved(read, survey, stimpFt)))
@@ -39,10 +49,12 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
 
   function chooseFooter(): ReactNode {
     if (round?.draft) return <ReadPuttPad roundId={round.id} draft={round.draft} />;
-    return isFresh ? (
-      <FreshReadActions readId={read.id} />
-    ) : (
-      <ReopenedReadActions readId={read.id} />
+    const Actions = isFresh ? FreshReadActions : ReopenedReadActions;
+    return (
+      <>
+        {!hasLargeText && <PracticeTries read={read} />}
+        <Actions readId={read.id} />
+      </>
     );
   }
 
@@ -52,7 +64,11 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
       onStimpChange={(stimpFt) => resimulate(solved.survey, stimpFt)}
       onLengthChange={(lengthM) => resimulate(changeLength(solved.survey, lengthM), read.stimpFt)}
       footer={chooseFooter()}
-    />
+      guessOffsetCm={guessOffsetCm}
+    >
+      {hasLargeText && <PracticeTries read={read} />}
+      <GuessFirstSwitch />
+    </ResultView>
   );
 }
 

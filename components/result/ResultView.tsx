@@ -1,26 +1,46 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { GuessVerdict } from '@/components/practice/GuessVerdict';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
+import { rollGuess } from '@/lib/practice/rollGuess';
 import type { SolvedPutt } from '@/types/read';
 import { Adjustments, type AdjustmentProps } from './Adjustments';
 import { GreenMap } from './GreenMap';
 import { ReadFigures } from './ReadFigures';
 
 interface Props extends SolvedPutt, AdjustmentProps {
+  /** The golfer's own aim, if they guessed first. */
+  guessOffsetCm?: number | null;
   header?: ReactNode;
+  /** Goes under the read. */
+  children?: ReactNode;
   footer?: ReactNode;
 }
 
 /** The Result, for a real read and for the demo green alike. */
-export function ResultView({ survey, solution, header, footer, ...changes }: Props): ReactNode {
+export function ResultView({
+  survey,
+  solution,
+  guessOffsetCm = null,
+  header,
+  children,
+  footer,
+  ...changes
+}: Props): ReactNode {
+  const guess = useMemo(
+    () => (guessOffsetCm === null ? undefined : rollGuess({ survey, solution }, guessOffsetCm)),
+    [survey, solution, guessOffsetCm],
+  );
   return (
     <Screen frame="header" footer={footer}>
       {header}
-      <GreenMap survey={survey} solution={solution} />
+      <GreenMap survey={survey} solution={solution} secondLine={guess} />
       <Card kind="hero">
         <ReadFigures solution={solution} />
       </Card>
+      {guess && <GuessVerdict guess={guess} solution={solution} />}
       <Adjustments solution={solution} {...changes} />
+      {children}
     </Screen>
   );
 }

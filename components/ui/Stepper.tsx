@@ -8,6 +8,8 @@ import { RADIUS, SPACE, themedStyles } from './theme';
 interface Props {
   /** What is being set, in lower case: "green speed". */
   label: string;
+  /** For a place rather than an amount: the buttons move it left and right. */
+  isSideways?: boolean;
   value: number;
   step: number;
   least: number;
@@ -16,7 +18,16 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, step, least, most, format, onChange }: Props): ReactNode {
+export function Stepper({
+  label,
+  isSideways,
+  value,
+  step,
+  least,
+  most,
+  format,
+  onChange,
+}: Props): ReactNode {
   const styles = useStyles();
 
   function move(by: number): void {
@@ -28,8 +39,8 @@ export function Stepper({ label, value, step, least, most, format, onChange }: P
   return (
     <View style={styles.stepper}>
       <IconButton
-        icon="remove"
-        label={`Decrease ${label}`}
+        icon={isSideways ? 'arrow-back' : 'remove'}
+        label={isSideways ? `Move ${label} left` : `Decrease ${label}`}
         disabled={value <= least}
         onPress={() => move(-step)}
         style={styles.button}
@@ -38,8 +49,8 @@ export function Stepper({ label, value, step, least, most, format, onChange }: P
         {format(value)}
       </Text>
       <IconButton
-        icon="add"
-        label={`Increase ${label}`}
+        icon={isSideways ? 'arrow-forward' : 'add'}
+        label={isSideways ? `Move ${label} right` : `Increase ${label}`}
         disabled={value >= most}
         onPress={() => move(step)}
         style={styles.button}
