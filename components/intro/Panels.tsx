@@ -13,7 +13,7 @@ const PANELS = [
   {
     name: 'Ball',
     title: 'Start over the ball',
-    text: 'Hold your phone flat above the ball and tap Mark. The camera watches the turf while the sensors find true level.',
+    text: 'Hold your phone flat above the ball and tap Mark. From there it maps the slope of the green.',
     Picture: BallPicture,
   },
   {

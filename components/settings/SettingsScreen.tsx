@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactNode {
       <Card>
         <LabelledSwitch
           label="Haptics"
-          hint="For each step of a read, and as the ball drops"
+          hint="At each step, and as the ball drops"
           isOn={settings.haptics}
           onChange={(haptics) => dispatch(settingsChanged({ haptics }))}
         />
