@@ -6,8 +6,9 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Medallion } from '@/components/ui/ornaments';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
-export interface Point {
+export interface PitchPoint {
   icon: IconName;
   title: string;
   detail: string;
@@ -16,11 +17,12 @@ export interface Point {
 interface Props {
   title: string;
   subtitle: string;
-  points: Point[];
+  points: PitchPoint[];
 }
 
 /** The emblem and a title, above the few points that make a case. */
 export function Pitch({ title, subtitle, points }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View style={styles.head}>
@@ -37,7 +39,7 @@ export function Pitch({ title, subtitle, points }: Props): ReactNode {
       <Card style={styles.points}>
         {points.map((point) => (
           <View key={point.title} accessible style={styles.point}>
-            <Icon name={point.icon} size={24} />
+            {!hasLargeText && <Icon name={point.icon} size={24} />}
             <View style={styles.words}>
               <Text variant="row">{point.title}</Text>
               <Text variant="hint" tone="secondary">

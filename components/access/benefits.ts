@@ -1,6 +1,6 @@
-import type { Point } from './Pitch';
+import type { PitchPoint } from './Pitch';
 
-export const BENEFITS: Point[] = [
+export const BENEFITS: PitchPoint[] = [
   {
     icon: 'infinite-outline',
     title: 'Unlimited reads',

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import type { Point } from '@/components/access/Pitch';
+import type { PitchPoint } from '@/components/access/Pitch';
 import { useServices } from '@/components/app/services';
 import { Button } from '@/components/ui/Button';
 import { IntroStep } from './IntroStep';
 
-const USES: Point[] = [
+const USES: PitchPoint[] = [
   {
     icon: 'camera-outline',
     title: 'Camera',
