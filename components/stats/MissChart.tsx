@@ -9,17 +9,22 @@ import { ChartCard } from './ChartCard';
 
 const BAR = { height: 14, rx: 3 };
 
-export function MissChart({ pattern }: { pattern: MissPattern }): ReactNode {
+interface Props {
+  subject: 'Putts' | 'Tries';
+  pattern: MissPattern;
+}
+
+export function MissChart({ subject, pattern }: Props): ReactNode {
   return (
     <>
       <MissSplit
-        title="Missed for pace"
+        title={`${subject} missed for pace`}
         pattern={pattern}
         pair={PACE_MISSES}
-        emptyMessage="No putt has missed short or long."
+        emptyMessage="None has missed short or long."
       />
       <MissSplit
-        title="Missed for line"
+        title={`${subject} missed for line`}
         pattern={pattern}
         pair={LINE_MISSES}
         emptyMessage="When a putt that you read misses left or right, its break tells low side from high."

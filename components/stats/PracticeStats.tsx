@@ -15,11 +15,11 @@ export function PracticeStats(): ReactNode {
       <SectionTitle>Practice</SectionTitle>
       <EyeCard eye={stats.eye} judgedGuessCount={stats.judgedGuessCount} />
       <MakeRateChart
-        title="Practice putts made"
+        title="Tries made"
         rates={stats.byDistance}
         emptyMessage="Read a putt outside a round, then tap how each try at it finishes."
       />
-      {tries.length > 0 && <MissChart pattern={stats.misses} />}
+      {tries.length > 0 && <MissChart subject="Tries" pattern={stats.misses} />}
     </>
   );
 }

@@ -69,7 +69,7 @@ export function RoundStats(): ReactNode {
         emptyMessage="Read a putt in a round, or note its slope as you log it, to see it here."
       />
       <SectionTitle>Misses</SectionTitle>
-      <MissChart pattern={stats.misses} />
+      <MissChart subject="Putts" pattern={stats.misses} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 /** A simulated golfer who putts about as well as a scratch player, and tends to miss short and low. */
+import { distanceBandOf } from '@/lib/rounds/bands';
 import { tourOnePuttPct } from '@/lib/rounds/expectedPutts';
-import { isInBand, type Band } from '@/lib/stats/makeRates';
+import type { Band } from '@/lib/stats/bandGroups';
 import type { BreakDirection } from '@/types/read';
 import type { Lie, Miss } from '@/types/round';
 import type { Random } from '../simulator/random';
@@ -32,7 +33,7 @@ export function strike(
   random: Random,
   weakness?: Band,
 ): { outcome: 'made' | Miss; leaveDistM: number } {
-  const isWeak = weakness !== undefined && isInBand({ startDistM, slopeBand }, weakness);
+  const isWeak = weakness === slopeBand || weakness === distanceBandOf(startDistM);
   const makeChance = (tourOnePuttPct(startDistM) / 100) ** MAKE_CHANCE_POWER;
   if (random.uniform() < makeChance * (isWeak ? WEAK_MAKE_SHARE : 1)) {
     return { outcome: 'made', leaveDistM: 0 };

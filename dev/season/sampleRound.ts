@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { HOLE_COUNT } from '@/lib/rounds/holes';
 import { strokesGained } from '@/lib/rounds/strokesGained';
-import type { Band } from '@/lib/stats/makeRates';
+import type { Band } from '@/lib/stats/bandGroups';
 import type { Lie, Round, Scorecard } from '@/types/round';
 import type { Random } from '../simulator/random';
 import { strike } from './golfer';

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import type { Band } from '@/lib/stats/makeRates';
+import type { Band } from '@/lib/stats/bandGroups';
 import type { StoredData } from '@/store/storedData';
 import type { SlopeSample } from '@/types/read';
 import { Random } from '../simulator/random';

@@ -1,5 +1,5 @@
-import { DISTANCE_BANDS } from '@/lib/rounds/bands';
-import { makeRates, type MakeRate } from '@/lib/stats/makeRates';
+import { groupByDistance } from '@/lib/stats/bandGroups';
+import { makeRateOf, type MakeRate } from '@/lib/stats/makeRates';
 import { missPatternOf, type MissPattern } from '@/lib/stats/missPattern';
 import type { Guess, PracticeTry } from '@/types/practice';
 import { eyeOf, judgedGuesses, type Eye } from './eye';
@@ -12,14 +12,10 @@ interface PracticeStats {
 }
 
 export function practiceStats(tries: PracticeTry[], guesses: Guess[]): PracticeStats {
-  const strokes = tries.map(({ lengthM, outcome }) => ({
-    startDistM: lengthM,
-    slopeBand: null,
-    outcome,
-  }));
+  const strokes = tries.map(({ lengthM, outcome }) => ({ startDistM: lengthM, outcome }));
   const judged = judgedGuesses(guesses);
   return {
-    byDistance: makeRates(strokes, DISTANCE_BANDS),
+    byDistance: groupByDistance(strokes).map(makeRateOf),
     misses: missPatternOf(tries),
     judgedGuessCount: judged.length,
     eye: eyeOf(judged),

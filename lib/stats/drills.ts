@@ -1,7 +1,7 @@
 /** Drills are measured in putter-lengths and paces, which a golfer always has to hand. */
 import { DISTANCE_BANDS } from '@/lib/rounds/bands';
 import type { SlopeBand } from '@/types/round';
-import { isSlopeBand, type Band } from './makeRates';
+import { isSlopeBand, type Band } from './bandGroups';
 
 /** In the order of `DISTANCE_BANDS`. */
 const DISTANCE_DRILLS = [

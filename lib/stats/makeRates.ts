@@ -1,13 +1,10 @@
-import { distanceBandOf, type DistanceBand } from '@/lib/rounds/bands';
 import { tourOnePuttPct } from '@/lib/rounds/expectedPutts';
-import type { Putt, SlopeBand } from '@/types/round';
+import type { Putt } from '@/types/round';
+import type { Band, BandGroup } from './bandGroups';
 import { sumOf } from './lists';
 
-/** One of `DISTANCE_BANDS` or `SLOPE_BANDS`. */
-export type Band = DistanceBand | SlopeBand;
-
 /** A putt that was struck, in a round or in practice. */
-type Stroke = Pick<Putt, 'startDistM' | 'slopeBand' | 'outcome'>;
+type Stroke = Pick<Putt, 'startDistM' | 'outcome'>;
 
 export interface MakeRate {
   band: Band;
@@ -17,23 +14,11 @@ export interface MakeRate {
   tourMadeCount: number;
 }
 
-export function isSlopeBand(band: Band): band is SlopeBand {
-  return typeof band === 'string';
-}
-
-/** A putt is in one distance band, and in one slope band if its slope is known. */
-export function isInBand(putt: Omit<Stroke, 'outcome'>, band: Band): boolean {
-  return band === (isSlopeBand(band) ? putt.slopeBand : distanceBandOf(putt.startDistM));
-}
-
-export function makeRates(strokes: Stroke[], bands: readonly Band[]): MakeRate[] {
-  return bands.map((band) => {
-    const inBand = strokes.filter((stroke) => isInBand(stroke, band));
-    return {
-      band,
-      struckCount: inBand.length,
-      madeCount: inBand.filter(({ outcome }) => outcome === 'made').length,
-      tourMadeCount: sumOf(inBand, ({ startDistM }) => tourOnePuttPct(startDistM) / 100),
-    };
-  });
+export function makeRateOf({ band, putts }: BandGroup<Stroke>): MakeRate {
+  return {
+    band,
+    struckCount: putts.length,
+    madeCount: putts.filter(({ outcome }) => outcome === 'made').length,
+    tourMadeCount: sumOf(putts, ({ startDistM }) => tourOnePuttPct(startDistM) / 100),
+  };
 }

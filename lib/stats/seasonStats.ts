@@ -1,9 +1,9 @@
-import { DISTANCE_BANDS, SLOPE_BANDS } from '@/lib/rounds/bands';
 import type { Baseline } from '@/lib/rounds/expectedPutts';
 import { strokesGained } from '@/lib/rounds/strokesGained';
 import { wasStruck } from '@/lib/rounds/totals';
 import type { Scorecard } from '@/types/round';
-import { makeRates, type MakeRate } from './makeRates';
+import { groupByDistance, groupBySlope } from './bandGroups';
+import { makeRateOf, type MakeRate } from './makeRates';
 import { missPatternOf, type MissPattern } from './missPattern';
 import { averagePerRound, totalOf, trendPointOf, type TrendPoint } from './trend';
 import { workOnOf, type WorkOn } from './workOn';
@@ -51,6 +51,8 @@ export function seasonStats(
   const trend = counted.map(trendPointOf).reverse();
   const holeCount = totalOf(trend, 'holeCount');
   const struck = counted.flatMap(({ putts }) => putts).filter(wasStruck);
+  const distanceGroups = groupByDistance(struck);
+  const slopeGroups = groupBySlope(struck);
   return {
     trend,
     holeCount,
@@ -59,9 +61,9 @@ export function seasonStats(
     sgPerRound: averagePerRound(trend, 'sg'),
     puttsPerRound: averagePerRound(trend, 'puttCount'),
     threePuttsPerRound: averagePerRound(trend, 'threePuttCount'),
-    byDistance: makeRates(struck, DISTANCE_BANDS),
-    bySlope: makeRates(struck, SLOPE_BANDS),
-    workOn: workOnOf(struck, holeCount),
+    byDistance: distanceGroups.map(makeRateOf),
+    bySlope: slopeGroups.map(makeRateOf),
+    workOn: workOnOf([...distanceGroups, ...slopeGroups], holeCount),
     misses: missPatternOf(struck),
   };
 }

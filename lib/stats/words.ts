@@ -4,8 +4,9 @@ import type { Baseline } from '@/lib/rounds/expectedPutts';
 import { formatStrokesGained } from '@/lib/rounds/strokesGained';
 import { counted } from '@/lib/rounds/words';
 import type { Units } from '@/types/settings';
+import { isSlopeBand, type Band } from './bandGroups';
 import { halvesOf, sumOf } from './lists';
-import { isSlopeBand, type Band, type MakeRate } from './makeRates';
+import type { MakeRate } from './makeRates';
 import {
   habitOf,
   LINE_MISSES,

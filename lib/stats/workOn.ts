@@ -1,7 +1,6 @@
-import { DISTANCE_BANDS, SLOPE_BANDS } from '@/lib/rounds/bands';
 import { totalStrokesGained } from '@/lib/rounds/totals';
 import type { Putt } from '@/types/round';
-import { isInBand, type Band } from './makeRates';
+import type { Band, BandGroup } from './bandGroups';
 import { missPatternOf, type MissPattern } from './missPattern';
 import { perRound } from './trend';
 
@@ -26,12 +25,8 @@ export interface WorkOn {
   neededPuttCount: number;
 }
 
-/** `struck` holds the putts of `holeCount` holes, without the given ones. */
-export function workOnOf(struck: Putt[], holeCount: number): WorkOn {
-  const groups = [...DISTANCE_BANDS, ...SLOPE_BANDS].map((band) => ({
-    band,
-    putts: struck.filter((putt) => isInBand(putt, band)),
-  }));
+/** `groups` hold the struck putts of `holeCount` holes. */
+export function workOnOf(groups: BandGroup<Putt>[], holeCount: number): WorkOn {
   const weaknesses = groups
     .filter(({ putts }) => putts.length >= LEAST_BAND_PUTTS)
     .map(({ band, putts }) => {
