@@ -21,7 +21,7 @@ export function entitlementRefreshed(): AppThunk<Promise<void>> {
 /** What a golfer can ask of the store. */
 export type Order = 'trial' | 'restore' | Plan;
 
-export type OrderOutcome = 'unlocked' | 'noPlan' | 'refused' | 'unavailable' | 'alreadyPending';
+type OrderOutcome = 'unlocked' | 'noPlan' | 'refused' | 'unavailable' | 'alreadyPending';
 
 /** The order that the store has yet to answer. There is one at a time, so a double tap buys once. */
 export const pendingOrderSlice = createSlice({

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { pass, press, renderApp } from '@/dev/testing/renderApp';
 import { asStored, newCard } from '@/dev/testing/scorecards';
+import { READ, SAMPLES } from '@/dev/testing/storedRecords';
 import { freeReadSpent } from '@/store/access';
 
 const SPENT = { settings: { freeReadsUsed: 3 } };
@@ -63,8 +64,8 @@ test.each(['/read', '/round', '/stats'])('a link to %s meets the paywall', async
   expect(paywall()).toBeOnTheScreen();
 });
 
-test.each(['/demo', '/speed', '/history'])('%s stays free', async (url) => {
-  await renderApp({ url, stored: SPENT });
+test.each(['/demo', '/speed', '/history', '/result/read'])('%s stays free', async (url) => {
+  await renderApp({ url, stored: { ...SPENT, reads: [READ], samples: { read: SAMPLES } } });
   expect(screen).toHavePathname(url);
   expect(paywall()).toBeNull();
 });

@@ -8,7 +8,7 @@ export type Feature = 'read' | 'plumb' | 'round' | 'stats';
 
 export type Access = 'open' | 'needsPlan' | 'logOnly';
 
-export interface Standing {
+interface Standing {
   plan: PlanStatus;
   freeReadsUsed: number;
   /** Null unless a round is in progress. */
