@@ -18,7 +18,7 @@ test('a golfer guesses at a read, tries the putt, and finds both in Stats', asyn
 
   // The true aim is 28.6 cm right, so 10 cm is about a third of the break.
   for (let step = 0; step < 5; step++) await press('Move aim right');
-  await press('Show the read');
+  await press('Reveal');
   await expect(app.getByText(/You saw 3\d% of the break/)).toBeVisible();
   await expect(app.getByText(/would have finished \d+ cm left/)).toBeVisible();
 

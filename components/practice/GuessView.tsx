@@ -33,7 +33,7 @@ export function GuessView({ lengthM, stimpFt, shownSlope, header, onReveal }: Pr
   const actions = (
     <Row>
       <Button kind="quiet" label="Skip" onPress={() => onReveal(null)} />
-      <Button label="Show the read" onPress={() => onReveal(aimOffsetCm)} style={GROW} />
+      <Button label="Reveal" onPress={() => onReveal(aimOffsetCm)} style={GROW} />
     </Row>
   );
 

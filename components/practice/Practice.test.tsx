@@ -25,7 +25,7 @@ async function pressEach(...names) {
   for (const name of names) await press(name);
 }
 
-const guessFourCmRight = () => pressEach('Move aim right', 'Move aim right', 'Show the read');
+const guessFourCmRight = () => pressEach('Move aim right', 'Move aim right', 'Reveal');
 
 describe('tries', () => {
   test('each tap adds to the tally', async () => {
@@ -129,7 +129,7 @@ describe('Guess first', () => {
   test('a demo putt that has been seen is not guessed at', async () => {
     await renderApp({ url: '/demo' });
     await press('Guess first', 'switch');
-    await press('Guess the next putt');
+    await press('Next putt');
     expect(screen.queryByLabelText(READ)).toBeNull();
     await press('Sidehill', 'radio');
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useHaptics } from '@/components/app/useHaptics';
-import { OutcomeRow } from '@/components/round/OutcomeCompass';
+import { OutcomeCompass, OutcomeRow } from '@/components/round/OutcomeCompass';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { describeTally, describeTallyMisses } from '@/lib/practice/words';
@@ -11,6 +11,7 @@ import { selectTries, tryLogged, tryUndone } from '@/store/practice';
 import { selectActiveRound } from '@/store/rounds';
 import type { PracticeTry } from '@/types/practice';
 import type { Read } from '@/types/read';
+import { useTriesFitFooter } from './useTriesFitFooter';
 
 /** Logs try after try at one read putt. In a round it is absent, since putts go on the card. */
 export function PracticeTries({ read }: { read: Read }): ReactNode {
@@ -18,6 +19,7 @@ export function PracticeTries({ read }: { read: Read }): ReactNode {
   const playHaptic = useHaptics();
   const tries = useAppSelector((state) => selectTries(state, read.id));
   const isInRound = useAppSelector((state) => selectActiveRound(state) !== undefined);
+  const Keys = useTriesFitFooter() ? OutcomeRow : OutcomeCompass;
   if (isInRound) return null;
   const hasTries = tries.length > 0;
 
@@ -43,7 +45,7 @@ export function PracticeTries({ read }: { read: Read }): ReactNode {
           onPress={() => change(tryUndone(read.id))}
         />
       </View>
-      <OutcomeRow onOutcome={(outcome) => change(tryLogged(read, outcome))} />
+      <Keys isSecondary onOutcome={(outcome) => change(tryLogged(read, outcome))} />
     </View>
   );
 }

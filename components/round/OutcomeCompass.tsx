@@ -6,16 +6,17 @@ import { OutcomeKey, type StruckOutcome } from './OutcomeKey';
 
 interface Props {
   onOutcome: (outcome: StruckOutcome) => void;
+  isSecondary?: boolean;
   /** For the corners either side of Short. */
   lowerLeft?: ReactNode;
   lowerRight?: ReactNode;
 }
 
 /** The cup as the golfer faces it, with a key for each way to miss. */
-export function OutcomeCompass({ onOutcome, lowerLeft, lowerRight }: Props): ReactNode {
+export function OutcomeCompass({ lowerLeft, lowerRight, ...keyProps }: Props): ReactNode {
   const keyFor = (outcome: StruckOutcome): ReactNode => (
     <View style={styles.cell}>
-      <OutcomeKey outcome={outcome} onOutcome={onOutcome} />
+      <OutcomeKey outcome={outcome} {...keyProps} />
     </View>
   );
   return (
@@ -42,11 +43,11 @@ export function OutcomeCompass({ onOutcome, lowerLeft, lowerRight }: Props): Rea
 const ROW_ORDER: StruckOutcome[] = ['left', 'short', 'made', 'long', 'right'];
 
 /** The same keys in one line, where the read needs the room. */
-export function OutcomeRow({ onOutcome }: Pick<Props, 'onOutcome'>): ReactNode {
+export function OutcomeRow(keyProps: Pick<Props, 'onOutcome' | 'isSecondary'>): ReactNode {
   return (
     <Row style={styles.spaced}>
       {ROW_ORDER.map((outcome) => (
-        <OutcomeKey key={outcome} outcome={outcome} onOutcome={onOutcome} />
+        <OutcomeKey key={outcome} outcome={outcome} {...keyProps} />
       ))}
     </Row>
   );

@@ -19,21 +19,24 @@ const ICONS: Record<StruckOutcome, IconName> = {
 interface Props {
   outcome: StruckOutcome;
   onOutcome: (outcome: StruckOutcome) => void;
+  /** Draws Made like the other keys, where the screen has another main action. */
+  isSecondary?: boolean;
 }
 
-export function OutcomeKey({ outcome, onOutcome }: Props): ReactNode {
+export function OutcomeKey({ outcome, onOutcome, isSecondary }: Props): ReactNode {
   const isMade = outcome === 'made';
+  const isSolid = isMade && !isSecondary;
   return (
     <PadKey
       spokenLabel={isMade ? 'Made' : `Missed ${outcome}`}
-      kind={isMade ? 'solid' : 'plain'}
+      kind={isSolid ? 'solid' : 'plain'}
       onPress={() => onOutcome(outcome)}
       style={GROW}
     >
-      <Icon name={ICONS[outcome]} size={18} tone={isMade ? 'onAccent' : 'accent'} />
+      <Icon name={ICONS[outcome]} size={18} tone={isSolid ? 'onAccent' : 'accent'} />
       <Text
         variant="button"
-        tone={isMade ? 'onAccent' : 'text'}
+        tone={isSolid ? 'onAccent' : 'text'}
         maxFontSizeMultiplier={KEY_GROWTH_LIMIT}
       >
         {OUTCOME_LABELS[outcome]}

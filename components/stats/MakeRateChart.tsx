@@ -54,7 +54,9 @@ function BandRow({ rate }: { rate: MakeRate }): ReactNode {
   return (
     <View accessible aria-label={`${name}: made ${made}, ${count}. Tour ${tour}`}>
       <Row style={styles.ends}>
-        <Text variant="row">{name}</Text>
+        <Text variant="row" style={styles.name}>
+          {name}
+        </Text>
         <Text variant="smallFigure" tone="accent">
           {made}
         </Text>
@@ -89,4 +91,5 @@ function TickedBar({ share, tickShare }: { share: number; tickShare: number }): 
 
 const styles = StyleSheet.create({
   ends: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
+  name: { flex: 1 },
 });

@@ -10,8 +10,8 @@ import { AVERAGED_ROUND_COUNT, plotTrend } from '@/lib/stats/trendPlot';
 const HEIGHT = 190;
 
 /** Room around the plot for the axes' labels, and for the ring on the chosen round. */
-const MARGIN = { left: 52, right: 10, top: 10, bottom: 28 };
-const AXIS_LABEL_GAP = 10;
+const MARGIN = { left: 58, right: 10, top: 10, bottom: 28 };
+const AXIS_LABEL_GAP = 8;
 
 /** Past this many rounds the dots would touch, and a running average takes their place. */
 const MOST_DOTS = 30;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { guessesOf } from '@/dev/testing/smallSeason';
-import { eyeOf, flawOf, judgedGuesses } from './eye';
+import { canJudge, eyeOf, judgedGuesses } from './eye';
 
 /** Guesses at a putt that is aimed a metre right, so that each is also the percentage seen. */
 const seeing = (...guessesCm) => guessesOf(...guessesCm.map((guessCm) => [guessCm, 100]));
@@ -27,11 +27,11 @@ test.each([
 });
 
 test.each([
-  [-20, 10, null],
-  [-20, 10.1, 'tooDoubtful'],
-  [5, 1, 'tooStraight'],
-])('an aim of %d cm with a range of %d cm has the flaw %s', (aimOffsetCm, aimRangeCm, flaw) => {
-  expect(flawOf({ aimOffsetCm, aimRangeCm })).toBe(flaw);
+  [-20, 10, true],
+  [-20, 10.1, false],
+  [5, 1, false],
+])('whether an aim of %d ± %d cm can judge a guess is %s', (aimOffsetCm, aimRangeCm, expected) => {
+  expect(canJudge({ aimOffsetCm, aimRangeCm })).toBe(expected);
 });
 
 test('only the latest 40 guesses are judged', () => {

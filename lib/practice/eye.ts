@@ -39,21 +39,15 @@ export interface Eye {
   progress: 'improving' | 'steady' | 'slipping';
 }
 
-export type GuessFlaw = 'tooStraight' | 'tooDoubtful';
-
-/** Why a read can't judge a guess, or null where it can. */
-export function flawOf({
-  aimOffsetCm,
-  aimRangeCm,
-}: Pick<Guess, 'aimOffsetCm' | 'aimRangeCm'>): GuessFlaw | null {
-  const aimCm = Math.abs(aimOffsetCm);
-  if (aimCm < 100 * CUP_RADIUS_M) return 'tooStraight';
-  return aimRangeCm > WIDEST_RANGE_SHARE * aimCm ? 'tooDoubtful' : null;
+/** A read can judge a guess where it is aimed outside the cup, and is sure enough of that aim. */
+export function canJudge(read: Pick<Guess, 'aimOffsetCm' | 'aimRangeCm'>): boolean {
+  const aimCm = Math.abs(read.aimOffsetCm);
+  return aimCm >= 100 * CUP_RADIUS_M && read.aimRangeCm <= WIDEST_RANGE_SHARE * aimCm;
 }
 
 /** The latest guesses whose reads can judge them. Both lists run oldest first. */
 export function judgedGuesses(guesses: Guess[]): Guess[] {
-  return guesses.filter((guess) => flawOf(guess) === null).slice(-MOST_GUESSES);
+  return guesses.filter(canJudge).slice(-MOST_GUESSES);
 }
 
 export function seenShare(guess: Pick<Guess, 'guessOffsetCm' | 'aimOffsetCm'>): number {

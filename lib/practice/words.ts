@@ -4,15 +4,10 @@ import type { PracticeTry } from '@/types/practice';
 import type { PuttSolution } from '@/types/read';
 import type { Miss } from '@/types/round';
 import type { Units } from '@/types/settings';
-import { flawOf, seenShare, type Eye, type GuessFlaw } from './eye';
+import { canJudge, seenShare, type Eye } from './eye';
 import type { RolledGuess } from './rollGuess';
 
 const MISSES: Miss[] = ['short', 'long', 'left', 'right'];
-
-const FLAW_WORDS: Record<GuessFlaw, string> = {
-  tooStraight: 'This putt breaks too little to judge your eye by.',
-  tooDoubtful: 'This read is too doubtful to judge your eye by.',
-};
 
 export const PROGRESS_LABELS: Record<Eye['progress'], string> = {
   improving: 'Your eye is improving',
@@ -30,9 +25,12 @@ export function describeEye({ earlier, later }: Eye): string {
 }
 
 export function describeBreakSeen(guessOffsetCm: number, solution: PuttSolution): string {
-  const flaw = flawOf(solution);
-  if (flaw) return FLAW_WORDS[flaw];
-  const share = seenShare({ guessOffsetCm, aimOffsetCm: solution.aimOffsetCm });
+  const { aimOffsetCm, aimRangeCm } = solution;
+  if (!canJudge(solution)) {
+    const isInRange = Math.abs(guessOffsetCm - aimOffsetCm) <= aimRangeCm;
+    return `That is ${isInRange ? 'inside' : 'outside'} the read’s range.`;
+  }
+  const share = seenShare({ guessOffsetCm, aimOffsetCm });
   return share < 0 ? 'It breaks the other way.' : `You saw ${formatShare(share)} of the break.`;
 }
 
