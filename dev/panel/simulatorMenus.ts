@@ -45,6 +45,7 @@ export const SIMULATOR_MENUS: Record<string, Menu> = {
     'Android, stabilised lens': { platform: 'android', rowPaddingBytes: 64, hasStabiliser: true },
   },
   'Sensor errors': { On: {}, Off: { sensorErrors: 'off' }, Rough: { sensorErrors: 'rough' } },
+  Frames: { 'Full size': {}, 'Half size': { frameScale: 0.5 } },
   Light: { Sun: {}, Shade: { light: 'shade' }, Dark: { light: 'dark' } },
   Ball: {
     White: {},

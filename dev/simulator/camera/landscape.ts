@@ -1,24 +1,18 @@
 /**
  * Draws the turf, and the trees and sky beyond it. Rays are met with the green only at the corners
- * of a coarse mesh. Between them a ray's direction and nearness (1 / depth) are interpolated, which
- * is exact over a plane and runs on smoothly past the horizon, where nearness is negative.
+ * of a coarse mesh. Between them they are interpolated, which is exact over a plane and runs on
+ * smoothly past the horizon, where nearness is negative.
  */
 import { rotate } from '@/lib/maths/rotation';
 import type { Point, Vector3 } from '@/types/geometry';
 import type { Green } from '../green';
 import type { Lens } from './lens';
 import * as turf from './turf';
+import type { Ray, Tile } from './turf';
 
 // Looked up once: in Jest and tsx, reaching a global or an import costs more than a pixel does.
 const { ceil, max, min, sqrt } = Math;
-const { drawTurf, tileFor, turfLuma } = turf;
-
-/** A ray that meets the turf at (x, y) / nearness from the camera's place at the middle row. */
-interface Ray {
-  x: number;
-  y: number;
-  nearness: number;
-}
+const { drawTurf, MEAN_LUMA, tileFor, turfLuma } = turf;
 
 interface Drawing {
   pixels: Uint8Array;
@@ -26,12 +20,10 @@ interface Drawing {
   green: Green;
   cameraM: Vector3;
   cameraHeightM: number;
-  treeTile: turf.Tile;
+  treeTile: Tile;
 }
 
 const CELL_PIXELS = 32;
-/** Over a run this short, perspective moves the turf by about a tenth of a pixel. */
-const RUN_PIXELS = 8;
 /** The turf ends 60 m away. */
 const LEAST_NEARNESS = 1 / 60;
 const LEAST_CAMERA_HEIGHT_M = 0.01;
@@ -42,7 +34,7 @@ function heightOver(green: Green, pointM: Vector3): number {
   return max(pointM[2] - green.heightM(pointM[0], pointM[1]), LEAST_CAMERA_HEIGHT_M);
 }
 
-function meshRow({ lens, green, cameraM }: Drawing, row: number): Ray[] {
+function meshRow({ lens, green }: Drawing, row: number): Ray[] {
   const { positionM, attitude } = lens.poseAtRow(row);
   const heightM = heightOver(green, positionM);
   const footM = green.heightM(positionM[0], positionM[1]);
@@ -57,8 +49,8 @@ function meshRow({ lens, green, cameraM }: Drawing, row: number): Ray[] {
       nearness = ((metM - footM) / depthM - ray[2]) / heightM;
     }
     rays.push({
-      x: ray[0] + (positionM[0] - cameraM[0]) * nearness,
-      y: ray[1] + (positionM[1] - cameraM[1]) * nearness,
+      x: ray[0] + positionM[0] * nearness,
+      y: ray[1] + positionM[1] * nearness,
       nearness,
     });
   }
@@ -73,65 +65,52 @@ function mixRays(from: Ray, to: Ray, share: number): Ray {
   };
 }
 
-function spotOf({ cameraM }: Drawing, { x, y, nearness }: Ray): Point {
-  return { x: cameraM[0] + x / nearness, y: cameraM[1] + y / nearness };
+/** The level part of a ray's direction, for each unit of depth. */
+function levelPart({ cameraM }: Drawing, { x, y, nearness }: Ray): number {
+  const sideways = x - cameraM[0] * nearness;
+  const ahead = y - cameraM[1] * nearness;
+  return sqrt(sideways * sideways + ahead * ahead);
 }
 
-function elevationRad({ cameraHeightM }: Drawing, { x, y, nearness }: Ray): number {
-  return (-nearness * cameraHeightM) / sqrt(x * x + y * y);
+/** The angle above the green's own horizon. */
+function elevationRad(drawing: Drawing, ray: Ray): number {
+  return (-ray.nearness * drawing.cameraHeightM) / levelPart(drawing, ray);
+}
+
+/** The sine of the angle to the right of the y axis. */
+function bearingOf(drawing: Drawing, ray: Ray): number {
+  return (ray.x - drawing.cameraM[0] * ray.nearness) / levelPart(drawing, ray);
 }
 
 /** About how much turf a pixel covers. It grows with distance, and as the view grazes the ground. */
-function footprintM({ lens, cameraHeightM }: Drawing, { x, y, nearness }: Ray): number {
-  const depthM = 1 / max(nearness, LEAST_NEARNESS);
-  const slant = max((depthM * sqrt(x * x + y * y)) / cameraHeightM, 1);
-  return (depthM * sqrt(slant)) / lens.intrinsics.fx;
+function footprintM(drawing: Drawing, ray: Ray): number {
+  const depthM = 1 / max(ray.nearness, LEAST_NEARNESS);
+  const slant = max((depthM * levelPart(drawing, ray)) / drawing.cameraHeightM, 1);
+  return (depthM * sqrt(slant)) / drawing.lens.intrinsics.fx;
 }
 
-function skyLuma(upRad: number): number {
-  return max(236 - 130 * upRad, 180);
+/** A line of trees, shaped by the turf's own blotches, under a sky that deepens with height. */
+function distanceLuma(treeTile: Tile, bearing: number, upRad: number): number {
+  const skyLuma = max(236 - 130 * upRad, 180);
+  if (upRad > TALLEST_TREE_RAD) return skyLuma;
+  const foliage = turfLuma(treeTile, 1.2 * bearing, 1.2 * upRad);
+  const crown = turfLuma(treeTile, 0.25 * bearing, 0.1 * upRad);
+  return upRad < (crown + 0.5 * foliage - 135) / 500 ? foliage - 60 : skyLuma;
 }
 
-/** Near the horizon: the last turf, a line of trees shaped by the turf's own blotches, or sky. */
-function horizonLuma(drawing: Drawing, tile: turf.Tile, ray: Ray): number {
-  if (ray.nearness > LEAST_NEARNESS) {
-    const { x, y } = spotOf(drawing, ray);
-    return turfLuma(tile, x, y);
-  }
-  const upRad = elevationRad(drawing, ray);
-  const bearing = ray.x / sqrt(ray.x * ray.x + ray.y * ray.y);
-  const foliage = turfLuma(drawing.treeTile, 1.2 * bearing, 1.2 * upRad);
-  const crown = turfLuma(drawing.treeTile, 0.25 * bearing, 0.25 * upRad);
-  return upRad < (crown + 0.5 * foliage - 135) / 500 ? foliage - 60 : skyLuma(upRad);
-}
-
-/** One row of one cell, from pixel `first` up to `end`. */
-function drawRow(
-  drawing: Drawing,
-  tile: turf.Tile,
-  left: Ray,
-  right: Ray,
-  first: number,
-  end: number,
-): void {
-  const { pixels } = drawing;
-  for (let start = first; start < end; start += RUN_PIXELS) {
-    const stop = min(start + RUN_PIXELS, end);
-    const from = mixRays(left, right, (start - first) / CELL_PIXELS);
-    const to = mixRays(left, right, (stop - first) / CELL_PIXELS);
-    if (min(from.nearness, to.nearness) > LEAST_NEARNESS) {
-      drawTurf(pixels, start, stop, tile, spotOf(drawing, from), spotOf(drawing, to));
-    } else if (min(elevationRad(drawing, from), elevationRad(drawing, to)) > TALLEST_TREE_RAD) {
-      pixels.fill(skyLuma(elevationRad(drawing, from)), start, stop);
-    } else {
-      for (let index = start; index < stop; index++) {
-        pixels[index] = horizonLuma(
-          drawing,
-          tile,
-          mixRays(left, right, (index - first) / CELL_PIXELS),
-        );
-      }
-    }
+/** A row of a cell that holds some of what lies beyond the turf. */
+function drawDistance(drawing: Drawing, first: number, end: number, from: Ray, to: Ray): void {
+  const { pixels, treeTile } = drawing;
+  const fromBearing = bearingOf(drawing, from);
+  const toBearing = bearingOf(drawing, to);
+  const fromUpRad = elevationRad(drawing, from);
+  const toUpRad = elevationRad(drawing, to);
+  for (let index = first; index < end; index++) {
+    const share = (index - first) / (end - first);
+    const isTurf = from.nearness + (to.nearness - from.nearness) * share > LEAST_NEARNESS;
+    const bearing = fromBearing + (toBearing - fromBearing) * share;
+    const upRad = fromUpRad + (toUpRad - fromUpRad) * share;
+    pixels[index] = isTurf ? MEAN_LUMA : distanceLuma(treeTile, bearing, upRad);
   }
 }
 
@@ -157,7 +136,11 @@ export function drawLandscape(lens: Lens, green: Green): Uint8Array {
         const left = mixRays(above[cell], below[cell], (row - top) / CELL_PIXELS);
         const right = mixRays(above[cell + 1], below[cell + 1], (row - top) / CELL_PIXELS);
         const first = row * width + cell * CELL_PIXELS;
-        drawRow(drawing, tile, left, right, first, first + columns);
+        const end = first + columns;
+        const last = columns < CELL_PIXELS ? mixRays(left, right, columns / CELL_PIXELS) : right;
+        if (min(left.nearness, last.nearness) > LEAST_NEARNESS)
+          drawTurf(drawing.pixels, first, end, tile, left, last);
+        else drawDistance(drawing, first, end, left, last);
       }
     }
     above = below;

@@ -1,5 +1,6 @@
 /** One exposure: what lay before the lens, and the frame that the phone makes of it. */
 import type { LumaFrame } from '@/types/camera';
+import type { Size } from '@/types/geometry';
 import { flawsOf } from '../flaws';
 import type { Scene } from '../golfer/activity';
 import { Random } from '../random';
@@ -7,6 +8,9 @@ import type { Setup } from '../setup';
 import { drawFigure, projectShape, type Figure } from './figures';
 import { drawLandscape } from './landscape';
 import type { Lens } from './lens';
+
+// Jest's sandbox makes each look-up of a global slow.
+const { imul } = Math;
 
 export interface Shot {
   /** When the middle row was exposed, on the sensors' clock. */
@@ -19,13 +23,14 @@ export interface Shot {
 }
 
 const BRIGHTNESS = { sun: 1, shade: 0.7, dark: 0.06, covered: 0.02 };
-const GRAIN_LUMA = 1;
 /** Glaring, so that code which reads the padding as picture fails. */
 const PADDING_LUMA = 255;
 
+/** A power of two. Each frame takes its grain from a random place in the table. */
+const GRAIN_WORDS = 1 << 13;
 const grainSource = new Random(0);
-/** In 256ths of a grey level, with a half added for rounding. Each row takes a random stretch. */
-const GRAIN = new Int16Array(32_000).map(() => (grainSource.normal(GRAIN_LUMA) + 0.5) * 256);
+/** 0 to 3 grey levels a pixel. Nothing is drawn so bright that this would overflow its byte. */
+const GRAIN = new Int32Array(GRAIN_WORDS).map(() => (grainSource.uniform() * 2 ** 32) & 0x03030303);
 
 export function shoot(setup: Setup, scene: Scene, lens: Lens, timeS: number): Shot {
   const isCovered = scene.isLensCovered || setup.camera === 'covered';
@@ -40,37 +45,24 @@ export function shoot(setup: Setup, scene: Scene, lens: Lens, timeS: number): Sh
   };
 }
 
-function exposeRow(
-  light: Uint8Array,
-  gain: number,
-  grain: Int16Array,
-  row: Uint8ClampedArray,
-): void {
-  for (let column = 0; column < light.length; column++) {
-    row[column] = (light[column] * gain + grain[column]) >> 8;
+/** Dims the picture and adds grain, four pixels to a word. */
+function expose(pixels: Uint8Array, brightness: number, noise: Random): void {
+  const words = new Int32Array(pixels.buffer, 0, pixels.length >> 2);
+  const gain = Math.round(brightness * 256);
+  const grainStart = Math.floor(noise.uniform() * GRAIN_WORDS);
+  for (let index = 0; index < words.length; index++) {
+    const even = (imul(words[index] & 0xff00ff, gain) >> 8) & 0xff00ff;
+    const odd = imul((words[index] >> 8) & 0xff00ff, gain) & ~0xff00ff;
+    words[index] = (even | odd) + GRAIN[(grainStart + index) & (GRAIN_WORDS - 1)];
   }
 }
 
-function expose(
-  { lens, landscape, figures, brightness }: Shot,
-  bytesPerRow: number,
-  noise: Random,
-): Uint8Array {
-  const { width, height } = lens;
-  const light = landscape.slice();
-  figures.forEach((figure) => drawFigure(light, lens, figure));
-  const gain = Math.round(brightness * 256);
-  const pixels = new Uint8ClampedArray(bytesPerRow * height).fill(PADDING_LUMA);
+function padRows(pixels: Uint8Array, { width, height }: Size, bytesPerRow: number): Uint8Array {
+  const padded = new Uint8Array(bytesPerRow * height).fill(PADDING_LUMA);
   for (let row = 0; row < height; row++) {
-    const grain = GRAIN.subarray(noise.uniform() * (GRAIN.length - width));
-    exposeRow(
-      light.subarray(row * width, (row + 1) * width),
-      gain,
-      grain,
-      pixels.subarray(row * bytesPerRow),
-    );
+    padded.set(pixels.subarray(row * width, (row + 1) * width), row * bytesPerRow);
   }
-  return new Uint8Array(pixels.buffer);
+  return padded;
 }
 
 /** Each frame has pixels of its own, so a benchmark may keep it. */
@@ -79,8 +71,11 @@ export function toFrame(setup: Setup, shot: Shot, noise: Random): LumaFrame {
   const isIos = setup.platform === 'ios';
   const focal = intrinsics.fx * (1 + flawsOf(setup).focalError);
   const bytesPerRow = width + setup.rowPaddingBytes;
+  const pixels = shot.landscape.slice();
+  shot.figures.forEach((figure) => drawFigure(pixels, shot.lens, figure));
+  expose(pixels, shot.brightness, noise);
   return {
-    pixels: expose(shot, bytesPerRow, noise),
+    pixels: bytesPerRow > width ? padRows(pixels, shot.lens, bytesPerRow) : pixels,
     width,
     height,
     bytesPerRow,

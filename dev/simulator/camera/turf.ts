@@ -1,100 +1,117 @@
 /**
- * A square of turf that tiles the green: layers of random blotches, from blades to mower stripes.
+ * A square of turf that tiles the green: layers of random blotches, from mower stripes to blades.
  * Places on it are whole 65,536ths of a texel, because whole numbers draw several times faster.
  */
-import type { Point } from '@/types/geometry';
 import { Random } from '../random';
 
-export type Tile = Uint8Array;
+// Jest's sandbox makes each look-up of a global slow.
+const { imul, min } = Math;
 
-const TEXEL_M = 0.003;
-/** A power of two, so that a mask wraps a coordinate. */
-const TILE_TEXELS = 512;
-const PLACES_PER_TEXEL = 1 << 16;
-const PLACES_PER_M = PLACES_PER_TEXEL / TEXEL_M;
-
-const MEAN_LUMA = 108;
-const STRIPE_LUMA = 3.5;
-/** The spread of blotches 1, 2, 4… texels wide. Together, about 7 grey levels in a 5 cm patch. */
-const BLOTCH_LUMAS = [6, 7, 6, 4, 2.5, 1.5];
-
-/** Reads between the values of a square grid that wraps. `size` is a power of two. */
-function sampleGrid(grid: Uint8Array, size: number, placeX: number, placeY: number): number {
-  const near = ((placeX >> 16) & (size - 1)) * size;
-  const far = (((placeX >> 16) + 1) & (size - 1)) * size;
-  const low = (placeY >> 16) & (size - 1);
-  const high = (low + 1) & (size - 1);
-  const farWeight = (placeX >> 8) & 255;
-  const highWeight = (placeY >> 8) & 255;
-  const nearValue = grid[near + low] * (256 - highWeight) + grid[near + high] * highWeight;
-  const farValue = grid[far + low] * (256 - highWeight) + grid[far + high] * highWeight;
-  return (nearValue * (256 - farWeight) + farValue * farWeight + (1 << 15)) >> 16;
+export interface Tile {
+  /** Texels each way. A power of two, so that a mask wraps a coordinate. */
+  size: number;
+  /** Each texel's four bytes are the lumas at its corners, so one read is enough to blend them. */
+  texels: Int32Array;
 }
 
-function tileOf(lumaAt: (x: number, y: number) => number): Tile {
-  const tile = new Uint8Array(TILE_TEXELS * TILE_TEXELS);
-  for (let x = 0; x < TILE_TEXELS; x++) {
-    for (let y = 0; y < TILE_TEXELS; y++) tile[x * TILE_TEXELS + y] = lumaAt(x, y);
-  }
-  return tile;
+/** A line of sight that meets the turf at (x, y) / nearness. */
+export interface Ray {
+  x: number;
+  y: number;
+  /** 1 / depth. */
+  nearness: number;
+}
+
+export const MEAN_LUMA = 108;
+const STRIPE_LUMA = 3.5;
+const STRIPE_TEXELS = 16;
+/** The spread of blotches from 48 mm wide down to 3 mm. Together, about 7 levels in a 5 cm patch. */
+const BLOTCH_LUMAS = [2.5, 4, 6, 7, 6];
+const TILE_M = 1.536;
+const PLACES_PER_TEXEL = 1 << 16;
+/** Over a run this short, leaving out perspective moves the turf by about a tenth of a pixel. */
+const RUN_PIXELS = 8;
+
+function tileOf(size: number, lumaAt: (x: number, y: number) => number): Tile {
+  const lumas = new Uint8ClampedArray(size * size).map((_, index) =>
+    lumaAt((index / size) | 0, index % size),
+  );
+  const at = (x: number, y: number): number => lumas[(x % size) * size + (y % size)];
+  const texels = new Int32Array(size * size).map((_, index) => {
+    const x = (index / size) | 0;
+    const y = index % size;
+    return at(x, y) | (at(x, y + 1) << 8) | (at(x + 1, y) << 16) | (at(x + 1, y + 1) << 24);
+  });
+  return { size, texels };
+}
+
+/** Blends a texel's four corners: first along y, both sides at once, and then along x. */
+function blend(texels: Int32Array, size: number, placeX: number, placeY: number): number {
+  const corners = texels[imul((placeX >> 16) & (size - 1), size) | ((placeY >> 16) & (size - 1))];
+  const weightX = (placeX >> 8) & 255;
+  const weightY = (placeY >> 8) & 255;
+  const sides = imul(corners & 0xff00ff, 256 - weightY) + imul((corners >> 8) & 0xff00ff, weightY);
+  return (imul(sides & 0xffff, 256 - weightX) + imul(sides >>> 16, weightX) + 0x8000) >> 16;
 }
 
 function mownStripes(): Tile {
-  const across = Array.from({ length: TILE_TEXELS }, (_, texel) => {
-    const wave = Math.sin((2 * Math.PI * texel) / TILE_TEXELS);
-    return Math.round(MEAN_LUMA + STRIPE_LUMA * Math.tanh(4 * wave));
+  return tileOf(STRIPE_TEXELS, (x, y) => {
+    const wave = Math.sin((2 * Math.PI * (x + y)) / STRIPE_TEXELS);
+    return MEAN_LUMA + STRIPE_LUMA * Math.tanh(3 * wave);
   });
-  return tileOf((x, y) => across[(x + y) % TILE_TEXELS]);
 }
 
-function withBlotches(tile: Tile, layer: number): Tile {
-  const random = new Random(100 + layer);
-  const size = TILE_TEXELS >> layer;
-  const step = PLACES_PER_TEXEL >> layer;
-  const blotches = new Uint8Array(size * size).map(
-    () => 128.5 + random.normal(BLOTCH_LUMAS[layer]),
-  );
+/** The same turf at twice the detail, with a new layer of blotches one texel wide. */
+function refine({ size, texels }: Tile, blotchLuma: number): Tile {
+  const random = new Random(size);
+  const step = PLACES_PER_TEXEL / 2;
   return tileOf(
-    (x, y) => tile[x * TILE_TEXELS + y] + sampleGrid(blotches, size, x * step, y * step) - 128,
+    2 * size,
+    (x, y) => blend(texels, size, x * step, y * step) + random.normal(blotchLuma),
   );
 }
 
-/** Finest first. Each leaves out one more layer. They are made when the first frame needs them. */
+/** Finest first. They are made when the first frame needs them. */
 const tiles: Tile[] = [];
 
 /** The tile without the blotches that would shimmer in a pixel covering `footprintM`. */
 export function tileFor(footprintM: number): Tile {
   if (tiles.length === 0) {
     tiles.push(mownStripes());
-    for (let layer = BLOTCH_LUMAS.length - 1; layer >= 0; layer--) {
-      tiles.unshift(withBlotches(tiles[0], layer));
-    }
+    BLOTCH_LUMAS.forEach((blotchLuma) => tiles.unshift(refine(tiles[0], blotchLuma)));
   }
-  let layer = 0;
-  while (layer < BLOTCH_LUMAS.length && TEXEL_M * (1 << layer) < footprintM) layer++;
-  return tiles[layer];
+  return tiles.find(({ size }) => TILE_M / size >= footprintM) ?? tiles[tiles.length - 1];
 }
 
-export function turfLuma(tile: Tile, xM: number, yM: number): number {
-  return sampleGrid(tile, TILE_TEXELS, (xM * PLACES_PER_M) | 0, (yM * PLACES_PER_M) | 0);
+export function turfLuma({ size, texels }: Tile, xM: number, yM: number): number {
+  const placesPerM = (size * PLACES_PER_TEXEL) / TILE_M;
+  return blend(texels, size, (xM * placesPerM) | 0, (yM * placesPerM) | 0);
 }
 
-/** Fills the pixels from `first` up to `end` with the turf from one spot up to another. */
+/** Fills the pixels from `first` up to `end` with the turf that lies from one ray up to another. */
 export function drawTurf(
   pixels: Uint8Array,
   first: number,
   end: number,
-  tile: Tile,
-  from: Point,
-  to: Point,
+  { size, texels }: Tile,
+  from: Ray,
+  to: Ray,
 ): void {
-  const stepX = (((to.x - from.x) * PLACES_PER_M) / (end - first)) | 0;
-  const stepY = (((to.y - from.y) * PLACES_PER_M) / (end - first)) | 0;
-  let placeX = (from.x * PLACES_PER_M) | 0;
-  let placeY = (from.y * PLACES_PER_M) | 0;
-  for (let index = first; index < end; index++) {
-    pixels[index] = sampleGrid(tile, TILE_TEXELS, placeX, placeY);
-    placeX = (placeX + stepX) | 0;
-    placeY = (placeY + stepY) | 0;
+  const placesPerM = (size * PLACES_PER_TEXEL) / TILE_M;
+  let placeX = ((from.x / from.nearness) * placesPerM) | 0;
+  let placeY = ((from.y / from.nearness) * placesPerM) | 0;
+  for (let start = first; start < end; start += RUN_PIXELS) {
+    const stop = min(start + RUN_PIXELS, end);
+    const share = (stop - first) / (end - first);
+    const toPlaces = placesPerM / (from.nearness + (to.nearness - from.nearness) * share);
+    const stopX = ((from.x + (to.x - from.x) * share) * toPlaces) | 0;
+    const stopY = ((from.y + (to.y - from.y) * share) * toPlaces) | 0;
+    const stepX = (((stopX - placeX) | 0) / (stop - start)) | 0;
+    const stepY = (((stopY - placeY) | 0) / (stop - start)) | 0;
+    for (let index = start; index < stop; index++) {
+      pixels[index] = blend(texels, size, placeX, placeY);
+      placeX = (placeX + stepX) | 0;
+      placeY = (placeY + stepY) | 0;
+    }
   }
 }
