@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createStore } from '@/store/createStore';
 import { PhoneTools } from '../panel/PhoneTools';
 import { replay as replayLevel } from '../replay/kinds/level';
+import { replay as replayWalk } from '../replay/kinds/walk';
 import { playRecording } from '../replay/play';
 import { createStandIns } from '../standIns';
 import { FakeStorage } from '../storage.fake';
@@ -62,6 +63,18 @@ test('a recorded level read replays to the true aim', async () => {
   await press('Save');
 
   expect(Math.abs(replayLevel(...saved()).aimOffsetCm - TRUE_AIM_CM)).toBeLessThan(3);
+});
+
+test('a recorded walk replays to the true aim', async () => {
+  await startRecording('Walk', { platform: 'android', frameScale: 0.5, rowPaddingBytes: 16 });
+  await press('Start');
+  await doThenPress('walk-mark', 'Mark');
+  await doThenPress('walk-out', 'Hole');
+  await doThenPress('walk-back', 'Done');
+  await press('Save');
+
+  const { aimOffsetCm } = await replayWalk(...saved());
+  expect(Math.abs(aimOffsetCm - TRUE_AIM_CM)).toBeLessThan(3);
 });
 
 test.each(['ios', 'android'])('on %s, frames play back as they were filmed', async (platform) => {

@@ -34,7 +34,7 @@ export const SCRIPTS: Record<RecordedKind, Script> = {
       { words: 'Walk to the cup, and hold the phone still over it.', button: 'Hole', tap: 'hole' },
       {
         words: 'Turn round, pause, walk back and hold it still over the ball.',
-        button: 'Back',
+        button: 'Done',
         tap: 'back',
       },
       { words: 'That is the whole walk.', button: 'Save' },

@@ -4,7 +4,7 @@
  * smoothly past the horizon, where nearness is negative.
  */
 import { rotate } from '@/lib/maths/rotation';
-import type { Point, Vector3 } from '@/types/geometry';
+import type { Vector3 } from '@/types/geometry';
 import type { Green } from '../green';
 import type { Lens } from './lens';
 import * as turf from './turf';
@@ -114,6 +114,27 @@ function drawDistance(drawing: Drawing, first: number, end: number, from: Ray, t
   }
 }
 
+/** The cells between two rows of the mesh. The frame's edges may cut the last ones short. */
+function drawBand(drawing: Drawing, top: number, above: Ray[], below: Ray[]): void {
+  const { width, height } = drawing.lens;
+  for (let cell = 0; cell < above.length - 1; cell++) {
+    const tile = tileFor(footprintM(drawing, above[cell + 1]));
+    const columns = min(CELL_PIXELS, width - cell * CELL_PIXELS);
+    const aboveEnd = mixRays(above[cell], above[cell + 1], columns / CELL_PIXELS);
+    const belowEnd = mixRays(below[cell], below[cell + 1], columns / CELL_PIXELS);
+    for (let row = top; row < min(top + CELL_PIXELS, height); row++) {
+      const from = mixRays(above[cell], below[cell], (row - top) / CELL_PIXELS);
+      const to = mixRays(aboveEnd, belowEnd, (row - top) / CELL_PIXELS);
+      const first = row * width + cell * CELL_PIXELS;
+      if (min(from.nearness, to.nearness) > LEAST_NEARNESS) {
+        drawTurf(drawing.pixels, first, first + columns, tile, from, to);
+      } else {
+        drawDistance(drawing, first, first + columns, from, to);
+      }
+    }
+  }
+}
+
 /** Unpadded luma. Trees are darker than the turf and the sky lighter, so luma alone can colour it. */
 export function drawLandscape(lens: Lens, green: Green): Uint8Array {
   const { width, height } = lens;
@@ -129,20 +150,7 @@ export function drawLandscape(lens: Lens, green: Green): Uint8Array {
   let above = meshRow(drawing, 0);
   for (let top = 0; top < height; top += CELL_PIXELS) {
     const below = meshRow(drawing, top + CELL_PIXELS);
-    for (let cell = 0; cell < above.length - 1; cell++) {
-      const tile = tileFor(footprintM(drawing, above[cell + 1]));
-      const columns = min(CELL_PIXELS, width - cell * CELL_PIXELS);
-      for (let row = top; row < min(top + CELL_PIXELS, height); row++) {
-        const left = mixRays(above[cell], below[cell], (row - top) / CELL_PIXELS);
-        const right = mixRays(above[cell + 1], below[cell + 1], (row - top) / CELL_PIXELS);
-        const first = row * width + cell * CELL_PIXELS;
-        const end = first + columns;
-        const last = columns < CELL_PIXELS ? mixRays(left, right, columns / CELL_PIXELS) : right;
-        if (min(left.nearness, last.nearness) > LEAST_NEARNESS)
-          drawTurf(drawing.pixels, first, end, tile, left, last);
-        else drawDistance(drawing, first, end, left, last);
-      }
-    }
+    drawBand(drawing, top, above, below);
     above = below;
   }
   return drawing.pixels;
