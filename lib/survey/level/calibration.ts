@@ -18,8 +18,8 @@ export const CALIBRATION_REST_COUNT = 4;
 
 const HALF_TURN_TOLERANCE_RAD = 30 * RAD_PER_DEG;
 
-/** A few phone lengths, which leaves room for the error of the leg that measures it. */
-const SAME_SPOT_M = 0.5;
+/** About two phone lengths. */
+const SAME_SPOT_M = 0.3;
 
 /** The scatter in grade past which the rests were not on one slope. Grass alone gives under half. */
 const MOST_SCATTER_PCT = 0.6;
@@ -31,8 +31,10 @@ export function isHalfTurn(from: Rest, to: Rest): boolean {
   return Math.cos(to.headingRad - from.headingRad) < -Math.cos(HALF_TURN_TOLERANCE_RAD);
 }
 
+/** A golfer who holds the phone up to read it makes a slow leg, which gets the benefit of its doubt. */
 export function isSameSpot(from: Rest, to: Rest): boolean {
-  return distanceBetween(from.placeM, to.placeM) < SAME_SPOT_M;
+  const doubtM = Math.sqrt(to.varianceM2 - from.varianceM2);
+  return distanceBetween(from.placeM, to.placeM) < SAME_SPOT_M + 2 * doubtM;
 }
 
 /** Null where the rests don't agree on one slope. */
