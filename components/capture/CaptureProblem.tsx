@@ -1,10 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '@/components/app/services';
 import { useHaptics } from '@/components/app/useHaptics';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { SPACE } from '@/components/ui/theme';
 
 export interface ProblemText {
   icon: IconName;
@@ -31,13 +34,19 @@ export function CaptureProblem({ problem, onRetry, onClose, children }: Props): 
 
   useEffect(() => playHaptic('failure'), [playHaptic]);
 
+  const mainButton = isFixedInSettings ? (
+    <Button label="Open Settings" onPress={device.openSettings} />
+  ) : (
+    <Button label="Try again" onPress={onRetry} />
+  );
   return (
-    <Screen frame="bare">
+    <Screen frame="bare" footer={mainButton}>
+      <IconButton icon="close" label="Close" tone="text" onPress={onClose} style={styles.close} />
       <Notice icon={icon} title={title} message={message} />
-      {isFixedInSettings && <Button label="Open Settings" onPress={device.openSettings} />}
-      <Button label="Try again" kind={isFixedInSettings ? 'outlined' : 'solid'} onPress={onRetry} />
+      {isFixedInSettings && <Button label="Try again" kind="outlined" onPress={onRetry} />}
       {children}
-      <Button label="Close" kind="quiet" onPress={onClose} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ close: { alignSelf: 'flex-start', marginLeft: -SPACE.small } });

@@ -58,7 +58,7 @@ describe('a level read', () => {
 
   test('can calibrate again, for a new case', async () => {
     await open();
-    await press('Calibrate');
+    await press('New case? Calibrate again');
     expect(screen.getByTestId('step-level-calibrate-1')).toBeOnTheScreen();
   });
 

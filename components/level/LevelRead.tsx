@@ -49,12 +49,17 @@ export function LevelRead({ onSurvey, onUseWalk, onClose }: Props): ReactNode {
 
   const shutter = { onPress: pressShutter, disabled: phone === 'awaited' };
   const walkButton = <Button kind="quiet" label="Walk read" onPress={onUseWalk} />;
-  const recalibrateButton = <Button kind="quiet" label="Calibrate" onPress={() => restart(null)} />;
   const restartButton = <Button kind="quiet" label="Restart" onPress={startOver} />;
   const controls = {
     calibrate: walkButton,
-    ball: <Shutter label="Mark" {...shutter} left={walkButton} right={recalibrateButton} />,
+    ball: <Shutter label="Mark" {...shutter} left={walkButton} />,
     cup: <Shutter label="Hole" {...shutter} left={restartButton} />,
   };
-  return <LevelSteps state={state} controls={controls[step]} onClose={onClose} />;
+  return (
+    <LevelSteps state={state} controls={controls[step]} onClose={onClose}>
+      {step === 'ball' && (
+        <Button kind="quiet" label="New case? Calibrate again" onPress={() => restart(null)} />
+      )}
+    </LevelSteps>
+  );
 }

@@ -26,10 +26,12 @@ interface Props {
   state: LevelState;
   controls?: ReactNode;
   onClose: () => void;
+  /** Goes under the prompt. */
+  children?: ReactNode;
 }
 
 /** A step of a level read. The whole screen is gold from a rest being taken until the phone is lifted. */
-export function LevelSteps({ state, controls, onClose }: Props): ReactNode {
+export function LevelSteps({ state, controls, onClose, children }: Props): ReactNode {
   const { headline, ...prompt } = levelWords(state);
   const isTaken = state.phone === 'taken';
   const isCalibrating = state.step === 'calibrate';
@@ -61,6 +63,7 @@ export function LevelSteps({ state, controls, onClose }: Props): ReactNode {
     >
       {isTaken && <StatusBar style="dark" />}
       <Prompt {...prompt} />
+      {children}
     </CameraShell>
   );
 }

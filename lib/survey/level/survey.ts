@@ -25,8 +25,8 @@ const FARTHEST_ASIDE_M = 1.5;
 /** How far a phone's seat in the grass tilts it from the ground beneath. */
 const SEATING_DOUBT_PCT = 0.25;
 
-/** A longer putt swings farther from the line that was measured. */
-const DOUBT_PCT_PER_M = 0.03;
+/** A longer putt swings farther from the measured line. Surveyed greens show a little less than this. */
+const DOUBT_PCT_PER_M = 0.025;
 
 /** On surveyed greens, rests this close miss next to nothing, and each metre more misses this much. */
 const SAFE_GAP_M = 3;
