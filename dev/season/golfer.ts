@@ -8,8 +8,12 @@ import type { Random } from '../simulator/random';
 
 /** Raising the tour's chance to this power costs most where a putt is about even money. */
 const MAKE_CHANCE_POWER = 1.2;
-const WEAK_MAKE_SHARE = 0.5;
-const WEAK_LEAVE_FACTOR = 2;
+
+/**
+ * In the weak band, this share of putts finish no nearer the cup. That costs one stroke from any
+ * distance, so a weakness planted on a slope is not also a weakness at some distance.
+ */
+const WASTED_SHARE = 0.3;
 
 const SHORTEST_LEAVE_M = 0.2;
 const LEAVE_DEVIATION_PER_M = 0.08;
@@ -34,13 +38,11 @@ export function strike(
   weakness?: Band,
 ): { outcome: 'made' | Miss; leaveDistM: number } {
   const isWeak = weakness === slopeBand || weakness === distanceBandOf(startDistM);
-  const makeChance = (tourOnePuttPct(startDistM) / 100) ** MAKE_CHANCE_POWER;
-  if (random.uniform() < makeChance * (isWeak ? WEAK_MAKE_SHARE : 1)) {
-    return { outcome: 'made', leaveDistM: 0 };
+  if (isWeak && random.uniform() < WASTED_SHARE) {
+    return { outcome: 'long', leaveDistM: startDistM };
   }
+  const makeChance = (tourOnePuttPct(startDistM) / 100) ** MAKE_CHANCE_POWER;
+  if (random.uniform() < makeChance) return { outcome: 'made', leaveDistM: 0 };
   const leaveM = SHORTEST_LEAVE_M + Math.abs(random.normal(LEAVE_DEVIATION_PER_M * startDistM));
-  return {
-    outcome: chooseMiss(breakDir, random),
-    leaveDistM: toCentimetre(leaveM * (isWeak ? WEAK_LEAVE_FACTOR : 1)),
-  };
+  return { outcome: chooseMiss(breakDir, random), leaveDistM: toCentimetre(leaveM) };
 }

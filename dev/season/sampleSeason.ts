@@ -12,7 +12,7 @@ const DAYS_BETWEEN_ROUNDS = 4;
 interface SeasonPlan {
   roundCount: number;
   seed?: number;
-  /** The band where the golfer holes half as many, and leaves misses twice as far away. */
+  /** The band where the golfer wastes three putts in ten. */
   weakness?: Band;
   /** How many of the rounds' latest reads the golfer has kept. Each takes a solve to make. */
   keptReadCount?: number;
