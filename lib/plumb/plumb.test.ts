@@ -1,7 +1,6 @@
-import { playCapture } from '@/dev/simulator/playCapture';
 import { Simulation } from '@/dev/simulator/Simulation';
+import { calibratePhone } from '@/dev/testing/calibratePhone';
 import { invert, rotate } from '@/lib/maths/rotation';
-import { LevelCapture } from '@/lib/survey/level/capture';
 import { UNCALIBRATED } from '@/store/calibration';
 import { Plumb } from './plumb';
 
@@ -24,10 +23,7 @@ test.each([1, 2, 3, 4, 5, 6])(
   'once calibrated, phone %i hangs within 0.3° in a trembling hand',
   (seed) => {
     const setup = { seed, platform: seed % 2 ? 'ios' : 'android' };
-    const capture = new LevelCapture(null);
-    playCapture('calibration', setup, { onSample: (sample) => capture.takeSample(sample) });
-
-    const plumb = new Plumb({ ...UNCALIBRATED, level: capture.state.calibration });
+    const plumb = new Plumb(calibratePhone(setup));
     const simulation = new Simulation(setup, { onSample: (sample) => plumb.take(sample) });
     simulation.run(simulation.follow('plumb') + 1);
 

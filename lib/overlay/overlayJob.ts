@@ -1,0 +1,145 @@
+/**
+ * The pixel work behind the live view: how the turf has moved, and where the balls and cups are.
+ * Places are in frame pixels. Searching a whole frame would take too long, so each frame searches
+ * one strip for one kind of disc, and whatever has been found is followed from frame to frame.
+ */
+import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
+import { distanceBetween } from '@/lib/maths/point';
+import { findDiscs, windowAround, type DiscSearch } from '@/lib/vision/findDiscs';
+import { lensOf } from '@/lib/vision/lens';
+import { clarityOf, measureDisc, type Disc } from '@/lib/vision/measureDisc';
+import {
+  createTurfAnchor,
+  matchTurf,
+  type TurfAnchor,
+  type TurfMatches,
+} from '@/lib/vision/turfAnchor';
+import type { FrameInfo, FrameJob, LumaFrame } from '@/types/camera';
+
+/** From the phone to the ball, for a golfer who crouches close behind it or stands well back. */
+const BALL_RANGE_M = { least: 0.9, usual: 2, most: 4.5 };
+const USUAL_PHONE_HEIGHT_M = 1.2;
+
+/** A cup that looks smaller is a sliver of a pixel or two, which the golfer must point out. */
+const LEAST_CUP_RADIUS_PX = 4;
+
+/** A light disc that looks flatter than this is a marker or a leaf. */
+const LEAST_BALL_ASPECT = 0.75;
+
+const STRIP_COUNT = 6;
+/** Of each kind. It bounds the work on a practice green. */
+const MOST_FOLLOWED = 3;
+/** How far from its expected place a disc is sought, in its own radii. */
+const STRAY_RADII = 3;
+
+export interface OverlayFindings {
+  turf: TurfMatches;
+  balls: Disc[];
+  cups: Disc[];
+}
+
+/** A disc, and how far it moved between the last two frames. */
+interface FollowedDisc extends Disc {
+  stepXPx: number;
+  stepYPx: number;
+}
+
+/** One kind of disc: what to look for, and those in view. */
+interface Watch {
+  search: Omit<DiscSearch, 'window'>;
+  discs: FollowedDisc[];
+}
+
+interface OverlayState {
+  anchor: TurfAnchor;
+  balls: Watch;
+  cups: Watch;
+  frameCount: number;
+}
+
+function startOverlay(frame: FrameInfo, lengthM: number): OverlayState {
+  'worklet';
+  const focalPx = lensOf(frame).fy;
+  const ballSearch: Watch['search'] = {
+    shade: 'lighter',
+    leastRadiusPx: (focalPx * BALL_RADIUS_M) / BALL_RANGE_M.most,
+    mostRadiusPx: (focalPx * BALL_RADIUS_M) / BALL_RANGE_M.least,
+    aspect: 1,
+  };
+  const cupSearch: Watch['search'] = {
+    shade: 'darker',
+    leastRadiusPx: Math.max(
+      LEAST_CUP_RADIUS_PX,
+      (focalPx * CUP_RADIUS_M) / (lengthM + BALL_RANGE_M.most),
+    ),
+    mostRadiusPx: (focalPx * CUP_RADIUS_M) / Math.hypot(lengthM, BALL_RANGE_M.least),
+    aspect: USUAL_PHONE_HEIGHT_M / (lengthM + BALL_RANGE_M.usual),
+  };
+  return {
+    anchor: createTurfAnchor(),
+    balls: { search: ballSearch, discs: [] },
+    cups: { search: cupSearch, discs: [] },
+    frameCount: 0,
+  };
+}
+
+function follow(watch: Watch, frame: LumaFrame): void {
+  'worklet';
+  const { search } = watch;
+  watch.discs = watch.discs.flatMap((last) => {
+    const guess = { ...last, x: last.x + last.stepXPx, y: last.y + last.stepYPx };
+    const window = windowAround(guess, STRAY_RADII * last.radiusYPx);
+    const disc =
+      measureDisc(frame, guess, search.shade) ?? findDiscs(frame, { ...search, window }).at(0);
+    return disc ? [{ ...disc, stepXPx: disc.x - last.x, stepYPx: disc.y - last.y }] : [];
+  });
+}
+
+function searchStrip(watch: Watch, frame: LumaFrame, strip: number): void {
+  'worklet';
+  const widthPx = frame.width / STRIP_COUNT;
+  const window = {
+    left: strip * widthPx,
+    right: (strip + 1) * widthPx,
+    top: 0,
+    bottom: frame.height,
+  };
+  const found = findDiscs(frame, { ...watch.search, window }).map((disc) => ({
+    ...disc,
+    stepXPx: 0,
+    stepYPx: 0,
+  }));
+  const distinct: FollowedDisc[] = [];
+  for (const disc of watch.discs.concat(found)) {
+    const isKnown = distinct.some((known) => distanceBetween(known, disc) < disc.radiusYPx);
+    if (!isKnown) distinct.push(disc);
+  }
+  watch.discs = distinct.sort((a, b) => clarityOf(b) - clarityOf(a)).slice(0, MOST_FOLLOWED);
+}
+
+function stepOverlay(state: OverlayState, frame: LumaFrame): OverlayFindings {
+  'worklet';
+  const { anchor, balls, cups } = state;
+  follow(balls, frame);
+  follow(cups, frame);
+  const turn = state.frameCount++;
+  searchStrip(turn % 2 === 0 ? balls : cups, frame, Math.floor(turn / 2) % STRIP_COUNT);
+
+  const copyOf = (watch: Watch): Disc[] => watch.discs.map((disc) => ({ ...disc }));
+  return {
+    turf: matchTurf(anchor, frame),
+    balls: copyOf(balls).filter((disc) => disc.radiusXPx > LEAST_BALL_ASPECT * disc.radiusYPx),
+    cups: copyOf(cups),
+  };
+}
+
+/** The putt's length says how large and how flat its cup will look. */
+export function createOverlayJob(lengthM: number): FrameJob<OverlayState, OverlayFindings> {
+  return {
+    start: (frame) => {
+      'worklet';
+      return startOverlay(frame, lengthM);
+    },
+    step: stepOverlay,
+  };
+}
