@@ -18,13 +18,20 @@ import {
 } from '@/lib/format/readWords';
 import type { PuttSolution } from '@/types/read';
 
+interface Props {
+  solution: PuttSolution;
+  /** One line in place of the tiles, which leaves more of the live view clear. */
+  isBrief?: boolean;
+}
+
 /** The aim as the one large figure, over the rest of the read. A screen reader hears one sentence. */
-export function ReadFigures({ solution }: { solution: PuttSolution }): ReactNode {
+export function ReadFigures({ solution, isBrief }: Props): ReactNode {
   const units = useUnits();
   const sentence = readSentence(solution, units);
   const warning = overrunWarning(solution, units);
   const isDoubtful = isTooCloseToCall(solution);
   const { breakCm, breakDir, lengthM, playsAsM, riseM } = solution;
+  const breakInOtherUnits = formatOffset(breakCm, units === 'm' ? 'ft' : 'm');
   useAnnouncement(sentence);
 
   return (
@@ -40,26 +47,37 @@ export function ReadFigures({ solution }: { solution: PuttSolution }): ReactNode
           {aimRangeWords(solution, units)}
         </Text>
       </View>
-      <Row>
-        <FigureTile
-          size="small"
-          label="Break"
-          figure={formatOffset(breakCm, units)}
-          caption={formatOffset(breakCm, units === 'm' ? 'ft' : 'm')}
-        />
-        <FigureTile
-          size="small"
-          label="Plays as"
-          figure={playsAsWords(playsAsM, units)}
-          caption={`${formatDistance(lengthM, units)} putt`}
-        />
-        <FigureTile
-          size="small"
-          label="Slope"
-          figure={hillWords(solution)}
-          caption={`${formatOffset(100 * riseM, units)} ${riseM < 0 ? 'fall' : 'rise'}`}
-        />
-      </Row>
+      {isBrief ? (
+        <Row style={styles.brief}>
+          <Text variant="row">
+            Break {formatOffset(breakCm, units)} ({breakInOtherUnits})
+          </Text>
+          <Text variant="row" centred>
+            {formatDistance(lengthM, units)} plays as {playsAsWords(playsAsM, units).toLowerCase()}
+          </Text>
+        </Row>
+      ) : (
+        <Row>
+          <FigureTile
+            size="small"
+            label="Break"
+            figure={formatOffset(breakCm, units)}
+            caption={breakInOtherUnits}
+          />
+          <FigureTile
+            size="small"
+            label="Plays as"
+            figure={playsAsWords(playsAsM, units)}
+            caption={`${formatDistance(lengthM, units)} putt`}
+          />
+          <FigureTile
+            size="small"
+            label="Slope"
+            figure={hillWords(solution)}
+            caption={`${formatOffset(100 * riseM, units)} ${riseM < 0 ? 'fall' : 'rise'}`}
+          />
+        </Row>
+      )}
       {warning && (
         <Text variant="hint" tone="highlight" centred>
           {warning}.
@@ -69,4 +87,7 @@ export function ReadFigures({ solution }: { solution: PuttSolution }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ figures: { gap: SPACE.gap } });
+const styles = StyleSheet.create({
+  figures: { gap: SPACE.gap },
+  brief: { justifyContent: 'space-evenly' },
+});

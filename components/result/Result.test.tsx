@@ -1,20 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
+import { openResult } from '@/dev/testing/openResult';
 import { pass, press, renderApp } from '@/dev/testing/renderApp';
-import { surveySurface } from '@/lib/putt/surveySurface';
-import { readComputed } from '@/store/reads';
-
-/** Computes a 3 m read on a plane that falls 2% from right to left, and opens its Result. */
-async function openResult(options) {
-  const app = await renderApp(options);
-  const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
-  await act(async () =>
-    router.push(`/result/${app.store.dispatch(readComputed(survey, 'level')).id}`),
-  );
-  await pass(0);
-  return app;
-}
 
 async function typeLength(text) {
   await press(/Edit length/);

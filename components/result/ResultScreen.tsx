@@ -1,5 +1,6 @@
 import { router, Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { LiveOrMap } from '@/components/overlay/LiveOrMap';
 import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { GuessView } from '@/components/practice/GuessView';
 import { PracticeTries } from '@/components/practice/PracticeTries';
@@ -17,7 +18,6 @@ import { selectRoundAwaitingRead } from '@/store/rounds';
 import { samplesRequested } from '@/store/samples';
 import type { Read, Survey } from '@/types/read';
 import { FreshReadActions, ReopenedReadActions } from './ReadActions';
-import { ResultView } from './ResultView';
 
 /** `/result/ID` follows a capture, and `/result/ID?from=history` reopens a saved read. */
 export function ResultScreen(): ReactNode {
@@ -59,7 +59,10 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   }
 
   return (
-    <ResultView
+    <LiveOrMap
+      readId={read.id}
+      // A guess is marked on the map, beside the read's own line.
+      prefersLive={isFresh && guessOffsetCm === null}
       {...solved}
       onStimpChange={(stimpFt) => resimulate(solved.survey, stimpFt)}
       onLengthChange={(lengthM) => resimulate(changeLength(solved.survey, lengthM), read.stimpFt)}
@@ -68,7 +71,7 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
     >
       {hasLargeText && <PracticeTries read={read} />}
       <GuessFirstSwitch />
-    </ResultView>
+    </LiveOrMap>
   );
 }
 

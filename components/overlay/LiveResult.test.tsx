@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { openResult } from '@/dev/testing/openResult';
+import { pass, press } from '@/dev/testing/renderApp';
+import * as prompts from './SightPrompt';
+
+const HIDDEN = { includeHiddenElements: true };
+const SIGHTED = { frameScale: 0.5, framesPerS: 10 };
+/** Frames too small to show anything, for tests that are not about the picture. */
+const BLIND = { frameScale: 0.1, framesPerS: 10 };
+
+async function sightResult() {
+  const app = await openResult({ phone: SIGHTED });
+  await pass(app.standIns.simulator.follow('sight'));
+  return app;
+}
+
+test('a fresh read opens on the live view, with its figures before any sighting', async () => {
+  await openResult({ phone: BLIND });
+  expect(screen.getByText('Sight the ball and cup')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Aim 29 centimetres right/)).toBeOnTheScreen();
+});
+
+test('the line is drawn once the ball and cup are in view, with no tap', async () => {
+  await sightResult();
+  expect(screen.getByTestId('line-on-green', HIDDEN)).toBeOnTheScreen();
+});
+
+test('the line is sighted afresh after a spell in the background', async () => {
+  const { standIns } = await sightResult();
+  await act(async () => standIns.device.setForeground(false));
+  await act(async () => standIns.device.setForeground(true));
+  expect(screen.queryByTestId('line-on-green', HIDDEN)).toBeNull();
+});
+
+test('the ball can be pointed out with a button in place of a tap', async () => {
+  await sightResult();
+  const layout = { width: 390, height: 844 };
+  fireEvent(screen.getByTestId('preview-surface', HIDDEN), 'layout', { nativeEvent: { layout } });
+  await press('Sight');
+  await press('Ball');
+  expect(screen.getByText('Point out the cup')).toBeOnTheScreen();
+});
+
+test('frames and samples render nothing', async () => {
+  await openResult({ phone: BLIND });
+  await pass(0.5);
+  const renders = jest.spyOn(prompts, 'SightPrompt');
+  await pass(1);
+  expect(renders).not.toHaveBeenCalled();
+  await press('Adjust');
+  expect(renders).toHaveBeenCalledTimes(1);
+});
+
+test('the map is one tap away, and stops the camera and sensors', async () => {
+  const { standIns } = await openResult({ phone: BLIND });
+  await press('Show the map');
+  expect(screen.getByLabelText(/Map of the putt/)).toBeOnTheScreen();
+  expect(standIns.simulator).toMatchObject({ isCameraOn: false, areSensorsOn: false });
+});
+
+test('the camera stops in the background and starts again on return', async () => {
+  const { standIns } = await openResult({ phone: BLIND });
+  await act(async () => standIns.device.setForeground(false));
+  expect(standIns.simulator.isCameraOn).toBe(false);
+  await act(async () => standIns.device.setForeground(true));
+  expect(standIns.simulator.isCameraOn).toBe(true);
+});
+
+test('a read reopened from the history opens on the map', async () => {
+  const { store } = await openResult({ phone: BLIND });
+  await press('Save');
+  await act(async () => router.push(`/result/${store.getState().reads[0].id}?from=history`));
+  expect(screen.getByLabelText(/Map of the putt/)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ camera: 'failing' }, 'The camera stopped'],
+  [{ motion: 'denied' }, 'Motion access is off'],
+])('with %j the map takes over, and the cause is named', async (fault, cause) => {
+  await openResult({ phone: { ...BLIND, ...fault } });
+  await pass(0.3);
+  expect(screen.getByLabelText(/Map of the putt/)).toBeOnTheScreen();
+  expect(screen.getByText(cause)).toBeOnTheScreen();
+});
+
+test('the read can be re-simulated without leaving the live view', async () => {
+  const { store } = await openResult({ phone: BLIND });
+  await press('Adjust');
+  await press('Re-simulate faster');
+  expect(store.getState().reads).toMatchObject([{ stimpFt: 10.5 }]);
+});
