@@ -15,6 +15,9 @@ import type { Point } from '@/types/geometry';
 import type { RollFindings } from './rollJob';
 import { carrySighting, type Sighting } from './sighting';
 
+/** A frame whose turf is `missed` is left out. Once the turf is `lost`, so is every path. */
+export type TurfHold = 'held' | 'missed' | 'lost';
+
 interface View {
   timeS: number;
   toAnchor: Homography;
@@ -25,8 +28,7 @@ export class BallPaths {
   readonly byId = new Map<number, Sighting[]>();
   private views: View[] = [];
 
-  /** A frame whose turf is `missed` is left out. Once the turf is `lost`, so is every path. */
-  add({ frame, findings }: FrameReport<RollFindings>): 'held' | 'missed' | 'lost' {
+  add({ frame, findings }: FrameReport<RollFindings>): TurfHold {
     const { timeS } = frame;
     const { pairs, isNewAnchor } = findings.turf;
     const fromAnchor = fitHomography(pairs);

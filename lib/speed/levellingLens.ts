@@ -7,6 +7,7 @@
 import { linearRegression } from 'simple-statistics';
 import { rotate } from '@/lib/maths/rotation';
 import { centredLens, lensOf } from '@/lib/vision/lens';
+import type { WalkCamera } from '@/types/calibration';
 import type { FrameInfo, Intrinsics } from '@/types/camera';
 import type { Rotation } from '@/types/geometry';
 import { distancesAlongM } from './alongRun';
@@ -24,11 +25,10 @@ export function levellingLens(
   run: Sighting[],
   frame: FrameInfo,
   attitude: Rotation,
-  walkedFocalLengthInWidths: number | null,
+  walkCamera?: WalkCamera,
 ): Intrinsics {
-  const isWalked = walkedFocalLengthInWidths !== null;
-  const expectedPx = isWalked ? walkedFocalLengthInWidths * frame.width : lensOf(frame).fy;
-  const caution = (GRADE_DOUBT / (isWalked ? WALKED_LENS_DOUBT : USUAL_LENS_DOUBT)) ** 2;
+  const expectedPx = lensOf(frame, walkCamera).fy;
+  const caution = (GRADE_DOUBT / (walkCamera ? WALKED_LENS_DOUBT : USUAL_LENS_DOUBT)) ** 2;
   const [axisX, axisY, axisZ] = rotate(attitude, [0, 0, -1]);
   const leverage = -axisZ * Math.hypot(axisX, axisY);
 

@@ -1,5 +1,6 @@
 import { magnitude, subtract } from '@/lib/maths/vector';
 import { attitudeAtRest } from '@/lib/motion/attitude';
+import type { WalkCamera } from '@/types/calibration';
 import type { FrameInfo } from '@/types/camera';
 import type { Vector3 } from '@/types/geometry';
 import { fitDecelerationMps2 } from './fitDeceleration';
@@ -12,17 +13,17 @@ import type { Sighting } from './sighting';
 /** The one still camera that a whole run has been carried into. */
 export interface Viewpoint {
   frame: FrameInfo;
-  /** What its accelerometer feels, which points up. */
-  forceMps2: Vector3;
+  /** In the phone's axes, of any length. */
+  up: Vector3;
   /** What an earlier walk learnt of the lens. It is used where the frame has no intrinsics. */
-  walkedFocalLengthInWidths: number | null;
+  walkCamera?: WalkCamera;
 }
 
 /** Green speed from a ball's sightings, from its release to its rest. */
 export function measureRoll(run: Sighting[], viewpoint: Viewpoint): RollOutcome {
-  const { frame, forceMps2, walkedFocalLengthInWidths } = viewpoint;
-  const attitude = attitudeAtRest(forceMps2);
-  const lens = frame.intrinsics ?? levellingLens(run, frame, attitude, walkedFocalLengthInWidths);
+  const { frame, up, walkCamera } = viewpoint;
+  const attitude = attitudeAtRest(up);
+  const lens = frame.intrinsics ?? levellingLens(run, frame, attitude, walkCamera);
   const places = placeOnGround(placeBySize(run, lens, attitude));
   if (!places) return { ok: false, problem: { cause: 'lostSight' } };
 

@@ -11,7 +11,7 @@ import {
 } from './stimp';
 
 const SHORTEST_ROLL_FT = 8;
-const LONGEST_ROLL_FT = 15;
+export const LONGEST_ROLL_FT = 15;
 /** Distances are shown to a tenth of a foot, and one that is shown as a limit is within it. */
 const ROUNDING_FT = 0.05;
 
@@ -27,10 +27,18 @@ export interface Roll {
   v0Mps: number;
 }
 
+export type RollMishap =
+  | 'noBall'
+  | 'noTurf'
+  | 'phoneMoved'
+  | 'leftView'
+  | 'lostSight'
+  | 'hitBall'
+  | 'holed'
+  | 'impossibleSpeed';
+
 export type RollProblem =
-  | { cause: 'noBall' | 'phoneMoved' | 'leftView' | 'lostSight' | 'hitBall' | 'holed' }
-  | { cause: 'impossibleSpeed' }
-  | { cause: 'tooShort' | 'tooLong'; rollDistM: number };
+  { cause: RollMishap } | { cause: 'tooShort' | 'tooLong'; rollDistM: number };
 
 export type RollOutcome = Outcome<Roll, RollProblem>;
 

@@ -14,7 +14,7 @@ import { createBallFollower, followBalls, type BallFollower } from './followBall
 
 /** A cup some way down the run is seen from about 17° above the ground. */
 const CUP_ASPECT = 0.3;
-const CUP_SIZE_TOLERANCE = 1.4;
+const CUP_SIZE_TOLERANCE = 2;
 
 export interface SeenBall extends Point {
   /** The same for as long as the ball stays in sight. */
@@ -30,17 +30,20 @@ export interface RollFindings {
   holedIds: number[];
 }
 
+/** A cup is dark, unless it has a white liner. */
 function isAtCup(image: LumaImage, ball: Disc): boolean {
   'worklet';
   const cupRadiusPx = (ball.radiusYPx * CUP_RADIUS_M) / BALL_RADIUS_M;
-  const cups = findDiscs(image, {
+  const search = {
     window: windowAround(ball, 3 * cupRadiusPx),
-    shade: 'darker',
     leastRadiusPx: cupRadiusPx / CUP_SIZE_TOLERANCE,
     mostRadiusPx: cupRadiusPx * CUP_SIZE_TOLERANCE,
     aspect: CUP_ASPECT,
-  });
-  return cups.length > 0;
+  };
+  return (
+    findDiscs(image, { ...search, shade: 'darker' }).length > 0 ||
+    findDiscs(image, { ...search, shade: 'lighter' }).length > 0
+  );
 }
 
 export const rollJob: FrameJob<{ anchor: TurfAnchor; follower: BallFollower }, RollFindings> = {

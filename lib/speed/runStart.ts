@@ -19,13 +19,18 @@ function rangeM(sightings: Sighting[], focalLengthPx: number): number {
   return (focalLengthPx * BALL_RADIUS_M) / median(sightings.map(({ radiusPx }) => radiusPx));
 }
 
-/** Whether a ball has been in sight for a while, and is near enough to be the golfer's. */
-export function isReadyToRoll(path: Sighting[], timeS: number, focalLengthPx: number): boolean {
-  return (
-    path.length >= 2 * SIGHTINGS_PER_RANGE &&
-    timeS - latestOf(path).timeS < LONGEST_HIDDEN_S &&
-    rangeM(path, focalLengthPx) < FARTHEST_START_M
-  );
+/** The nearest ball that has been in sight for a while, if it is near enough to be the golfer's. */
+export function nearestBall(
+  paths: Sighting[][],
+  timeS: number,
+  focalLengthPx: number,
+): Sighting | undefined {
+  return paths
+    .filter((path) => path.length >= 2 * SIGHTINGS_PER_RANGE)
+    .filter((path) => rangeM(path, focalLengthPx) < FARTHEST_START_M)
+    .map(latestOf)
+    .sort((a, b) => b.radiusPx - a.radiusPx)
+    .find((ball) => timeS - ball.timeS < LONGEST_HIDDEN_S);
 }
 
 /** Whether a ball's recent path starts near the phone and leads away from it. */

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+import { useHaptics } from '@/components/app/useHaptics';
+import { useUnits } from '@/components/app/useUnits';
+import { CaptureProblem } from '@/components/capture/CaptureProblem';
+import { Button } from '@/components/ui/Button';
+import { cancelSlope, type RollOutcome, type RollProblem } from '@/lib/speed/roll';
+import { RollCamera } from './RollCamera';
+import { describeRollProblem } from './rollProblems';
+import { RollResult, type Rolls } from './RollResult';
+import { useSetSpeed } from './useSetSpeed';
+
+/** A roll out, its result, and a roll back if the golfer wants one. Nothing is kept until Save. */
+export function RollScreen(): ReactNode {
+  const units = useUnits();
+  const playHaptic = useHaptics();
+  const { save } = useSetSpeed();
+  const [rolls, setRolls] = useState<Rolls | null>(null);
+  const [isRollingBack, setIsRollingBack] = useState(false);
+  const [problem, setProblem] = useState<RollProblem | null>(null);
+
+  function showResult(): void {
+    setProblem(null);
+    setIsRollingBack(false);
+  }
+
+  // Android's back button and iOS's swipe give up the roll back, and not the first roll with it.
+  usePreventRemove(isRollingBack, showResult);
+
+  function takeOutcome(outcome: RollOutcome): void {
+    if (!outcome.ok) return setProblem(outcome.problem);
+    const roll = outcome.value;
+    const mean = rolls ? cancelSlope(rolls.out, roll) : outcome;
+    if (!mean.ok) return setProblem(mean.problem);
+    setRolls(
+      rolls ? { ...rolls, back: roll, mean: mean.value } : { out: roll, back: null, mean: roll },
+    );
+    playHaptic('success');
+    showResult();
+  }
+
+  function saveRolls({ back, mean }: Rolls): void {
+    save({ ...mean, method: back ? 'rollback' : 'roll', preset: null });
+    router.dismissAll();
+  }
+
+  const close = isRollingBack ? showResult : () => router.dismissTo('/speed');
+
+  if (problem) {
+    return (
+      <CaptureProblem
+        problem={describeRollProblem(problem, units)}
+        onRetry={() => setProblem(null)}
+        onClose={close}
+      >
+        {isRollingBack && (
+          <Button label="Back to the first roll" kind="outlined" onPress={showResult} />
+        )}
+      </CaptureProblem>
+    );
+  }
+  if (!rolls || isRollingBack) {
+    return <RollCamera way={rolls ? 'back' : 'out'} onOutcome={takeOutcome} onClose={close} />;
+  }
+  return (
+    <RollResult
+      rolls={rolls}
+      onSave={() => saveRolls(rolls)}
+      onRollBack={() => setIsRollingBack(true)}
+      onStartAgain={() => setRolls(null)}
+      onClose={close}
+    />
+  );
+}
