@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { useHaptics } from '@/components/app/useHaptics';
 import { useUnits } from '@/components/app/useUnits';
 import { CaptureProblem } from '@/components/capture/CaptureProblem';
-import { Button } from '@/components/ui/Button';
 import { cancelSlope, type RollOutcome, type RollProblem } from '@/lib/speed/roll';
 import { RollCamera } from './RollCamera';
 import { describeRollProblem } from './rollProblems';
@@ -48,16 +47,14 @@ export function RollScreen(): ReactNode {
   const close = isRollingBack ? showResult : () => router.dismissTo('/speed');
 
   if (problem) {
+    const text = describeRollProblem(problem, units);
+    const message = isRollingBack ? `${text.message} Your first roll is kept.` : text.message;
     return (
       <CaptureProblem
-        problem={describeRollProblem(problem, units)}
+        problem={{ ...text, message }}
         onRetry={() => setProblem(null)}
         onClose={close}
-      >
-        {isRollingBack && (
-          <Button label="Back to the first roll" kind="outlined" onPress={showResult} />
-        )}
-      </CaptureProblem>
+      />
     );
   }
   if (!rolls || isRollingBack) {

@@ -25,15 +25,17 @@ export function isAtEdge({ x, y, radiusPx }: Sighting, frame: Size): boolean {
   return Math.min(x, y, frame.width - x, frame.height - y) < EDGE_RADII * radiusPx;
 }
 
-/** Whether another ball lay still beside the run, and left that place once the rolled one came. */
+/**
+ * Whether another ball lay still beside the run, and left that place once the rolled one came. After
+ * a full blow the two can be taken for each other, and the run then seems to pass right through.
+ */
 export function hasKnocked(run: Sighting[], other: Sighting[]): boolean {
   const lie = other[0];
+  const isOnLie = (ball: Sighting): boolean => radiiBetween(lie, ball) < KNOCKED_RADII;
   const meeting = run.find((ball) => radiiBetween(lie, ball) < NEAR_MISS_RADII);
+  // Whatever lies by the start of the run is the putter or the hand.
   if (!meeting || meeting === run[0]) return false;
-  const leaving = other.findIndex((later) => radiiBetween(lie, later) > KNOCKED_RADII);
-  return (
-    leaving >= LEAST_SIGHTINGS &&
-    other[leaving].timeS >= meeting.timeS &&
-    radiiBetween(lie, latestOf(other)) > KNOCKED_RADII
-  );
+  const before = other.filter(({ timeS }) => timeS < meeting.timeS);
+  if (before.length < LEAST_SIGHTINGS || !isOnLie(latestOf(before))) return false;
+  return !other.slice(-LEAST_SIGHTINGS).some(isOnLie) || run.some(isOnLie);
 }

@@ -16,7 +16,7 @@ export function replay(recording: Recording, folder: string): Roll | { error: st
       capture.addReport({ frame, findings: rollJob.step(state, frame) });
     },
   });
-  const { stage, outcome } = capture.progress;
+  const { stage, outcome } = capture;
   if (!outcome) return { error: `the recording ended while ${stage}` };
   return outcome.ok ? outcome.value : { error: outcome.problem.cause };
 }
