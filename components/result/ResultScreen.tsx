@@ -5,12 +5,12 @@ import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { GuessView } from '@/components/practice/GuessView';
 import { PracticeTries } from '@/components/practice/PracticeTries';
 import { useReadGuess } from '@/components/practice/useReadGuess';
+import { useTriesFitFooter } from '@/components/practice/useTriesFitFooter';
 import { ReadPuttPad } from '@/components/round/ReadPuttPad';
 import { Button } from '@/components/ui/Button';
 import { Notice, Waiting } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { changeLength } from '@/lib/putt/changeLength';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { readSolved, selectRead, selectSolvedPutt } from '@/store/reads';
@@ -35,7 +35,7 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   const dispatch = useAppDispatch();
   const solved = useAppSelector((state) => selectSolvedPutt(state, read));
   const round = useAppSelector((state) => selectRoundAwaitingRead(state, read.id));
-  const hasLargeText = useHasLargeText();
+  const triesFitFooter = useTriesFitFooter();
   const { isGuessing, guessOffsetCm, reveal } = useReadGuess(read, isFresh);
   if (!solved) return <LoadingRead readId={read.id} />;
   if (isGuessing) {
@@ -52,7 +52,7 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
     const Actions = isFresh ? FreshReadActions : ReopenedReadActions;
     return (
       <>
-        {!hasLargeText && <PracticeTries read={read} />}
+        {triesFitFooter && <PracticeTries read={read} />}
         <Actions readId={read.id} />
       </>
     );
@@ -69,7 +69,7 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
       footer={chooseFooter()}
       guessOffsetCm={guessOffsetCm}
     >
-      {hasLargeText && <PracticeTries read={read} />}
+      {!triesFitFooter && <PracticeTries read={read} />}
       <GuessFirstSwitch />
     </LiveOrMap>
   );
