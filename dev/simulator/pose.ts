@@ -7,9 +7,6 @@ import { compose, rotationBy } from '@/lib/maths/rotation';
 import { add, mix, scale } from '@/lib/maths/vector';
 import type { Rotation, Vector3 } from '@/types/geometry';
 
-// Jest's sandbox makes each look-up of a global slow.
-const { sin, PI } = Math;
-
 export interface Pose {
   /** Of the camera's lens. */
   positionM: Vector3;
@@ -56,10 +53,10 @@ const STRIDE: Shake[] = [
 function shaken(shakes: Shake[], part: 'shiftM' | 'turnRad', timeS: number): Vector3 {
   const sum: Vector3 = [0, 0, 0];
   shakes.forEach((shake, index) => {
-    const phaseRad = 2 * PI * shake.hertz * timeS + (part === 'turnRad' ? 1 : 0);
+    const phaseRad = 2 * Math.PI * shake.hertz * timeS + (part === 'turnRad' ? 1 : 0);
     // Each axis lags the one before, so that the phone circles rather than slides along a line.
     for (let axis = 0; axis < 3; axis++) {
-      sum[axis] += shake[part][axis] * sin(phaseRad - axis * (index + 2));
+      sum[axis] += shake[part][axis] * Math.sin(phaseRad - axis * (index + 2));
     }
   });
   return sum;

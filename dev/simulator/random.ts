@@ -1,26 +1,25 @@
 import type { Vector3 } from '@/types/geometry';
 
-// Jest's sandbox makes each look-up of a global slow, and textures call these a million times.
-const { imul, sqrt, log, cos, PI } = Math;
-
 /** A repeatable stream of random numbers: a counter, put through MurmurHash3's final mix. */
 export class Random {
   private counter: number;
 
   constructor(seed: number) {
-    this.counter = imul(seed, 0x2545f491);
+    this.counter = Math.imul(seed, 0x2545f491);
   }
 
   /** Evenly spread over (0, 1). */
   uniform(): number {
     this.counter = (this.counter + 0x9e3779b9) | 0;
-    let bits = imul(this.counter ^ (this.counter >>> 16), 0x85ebca6b);
-    bits = imul(bits ^ (bits >>> 13), 0xc2b2ae35);
+    let bits = Math.imul(this.counter ^ (this.counter >>> 16), 0x85ebca6b);
+    bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
     return (((bits ^ (bits >>> 16)) >>> 0) + 0.5) / 0x100000000;
   }
 
   normal(deviation: number): number {
-    return deviation * sqrt(-2 * log(this.uniform())) * cos(2 * PI * this.uniform());
+    return (
+      deviation * Math.sqrt(-2 * Math.log(this.uniform())) * Math.cos(2 * Math.PI * this.uniform())
+    );
   }
 
   normalVector(deviation: number): Vector3 {

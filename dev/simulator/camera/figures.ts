@@ -7,9 +7,6 @@ import type { Point, Size, Vector3 } from '@/types/geometry';
 import type { Look, Shape } from '../props';
 import type { Lens } from './lens';
 
-// Jest's sandbox makes each look-up of a global slow.
-const { abs, ceil, floor, max, min, sqrt, SQRT2 } = Math;
-
 /** In pixels. `side` and `top` lead from the centre to the outline. */
 export interface Figure extends Look {
   centre: Point;
@@ -25,7 +22,7 @@ export const FINISHES = {
 };
 
 function length(x: number, y: number): number {
-  return sqrt(x * x + y * y);
+  return Math.sqrt(x * x + y * y);
 }
 
 /** Null if any of the shape is behind the camera. */
@@ -55,30 +52,31 @@ export function drawFigure(pixels: Uint8Array, { width, height }: Size, figure: 
   /** How much of a pixel is inside an edge that is `gap` away, along the unit vector (u, v). */
   function inside(gap: number, u: number, v: number): number {
     const pixelWidth = length(u * perColumn.u + v * perColumn.v, u * perRow.u + v * perRow.v);
-    return min(max(0.5 + gap / max(pixelWidth, blur), 0), 1);
+    return Math.min(Math.max(0.5 + gap / Math.max(pixelWidth, blur), 0), 1);
   }
 
   function edgeCoverage(u: number, v: number): number {
-    if (isBox) return inside(1 - abs(u), 1, 0) * inside(1 - abs(v), 0, 1);
+    if (isBox) return inside(1 - Math.abs(u), 1, 0) * inside(1 - Math.abs(v), 0, 1);
     const radius = length(u, v);
     return radius === 0 ? 1 : inside(1 - radius, u / radius, v / radius);
   }
 
-  const halfEdge = max(length(perColumn.u, perColumn.v) + length(perRow.u, perRow.v), blur) / 2;
+  const halfEdge =
+    Math.max(length(perColumn.u, perColumn.v) + length(perRow.u, perRow.v), blur) / 2;
   const solidRadius = 1 - halfEdge;
-  const outerRadius = (isBox ? SQRT2 : 1) + halfEdge;
-  const reachX = (isBox ? SQRT2 : 1 + blur / 2) * length(side.x, top.x) + 1;
-  const reachY = (isBox ? SQRT2 : 1 + blur / 2) * length(side.y, top.y) + 1;
-  const lastColumn = min(floor(centre.x + reachX), width - 1);
-  const lastRow = min(floor(centre.y + reachY), height - 1);
-  for (let row = max(ceil(centre.y - reachY), 0); row <= lastRow; row++) {
-    for (let column = max(ceil(centre.x - reachX), 0); column <= lastColumn; column++) {
+  const outerRadius = (isBox ? Math.SQRT2 : 1) + halfEdge;
+  const reachX = (isBox ? Math.SQRT2 : 1 + blur / 2) * length(side.x, top.x) + 1;
+  const reachY = (isBox ? Math.SQRT2 : 1 + blur / 2) * length(side.y, top.y) + 1;
+  const lastColumn = Math.min(Math.floor(centre.x + reachX), width - 1);
+  const lastRow = Math.min(Math.floor(centre.y + reachY), height - 1);
+  for (let row = Math.max(Math.ceil(centre.y - reachY), 0); row <= lastRow; row++) {
+    for (let column = Math.max(Math.ceil(centre.x - reachX), 0); column <= lastColumn; column++) {
       const u = (column - centre.x) * perColumn.u + (row - centre.y) * perRow.u;
       const v = (column - centre.x) * perColumn.v + (row - centre.y) * perRow.v;
       const radius = length(u, v);
       if (radius < outerRadius) {
         const share = opacity * (radius < solidRadius ? 1 : edgeCoverage(u, v));
-        const shaded = luma * (1 - (footShade * (1 - min(v, 1))) / 2);
+        const shaded = luma * (1 - (footShade * (1 - Math.min(v, 1))) / 2);
         const index = row * width + column;
         pixels[index] += (shaded - pixels[index]) * share + 0.5;
       }

@@ -10,8 +10,7 @@ import type { Lens } from './lens';
 import * as turf from './turf';
 import type { Ray, Tile } from './turf';
 
-// Looked up once: in Jest and tsx, reaching a global or an import costs more than a pixel does.
-const { ceil, max, min, sqrt } = Math;
+// Looked up once: under tsx, reaching an import costs more than a pixel does.
 const { drawTurf, MEAN_LUMA, tileFor, turfLuma } = turf;
 
 interface Drawing {
@@ -31,7 +30,7 @@ const MEETING_PASSES = 3;
 const TALLEST_TREE_RAD = 0.12;
 
 function heightOver(green: Green, pointM: Vector3): number {
-  return max(pointM[2] - green.heightM(pointM[0], pointM[1]), LEAST_CAMERA_HEIGHT_M);
+  return Math.max(pointM[2] - green.heightM(pointM[0], pointM[1]), LEAST_CAMERA_HEIGHT_M);
 }
 
 function meshRow({ lens, green }: Drawing, row: number): Ray[] {
@@ -39,12 +38,12 @@ function meshRow({ lens, green }: Drawing, row: number): Ray[] {
   const heightM = heightOver(green, positionM);
   const footM = green.heightM(positionM[0], positionM[1]);
   const rays: Ray[] = [];
-  for (let cell = 0; cell <= ceil(lens.width / CELL_PIXELS); cell++) {
+  for (let cell = 0; cell <= Math.ceil(lens.width / CELL_PIXELS); cell++) {
     const ray = rotate(attitude, lens.rayThrough(cell * CELL_PIXELS, row));
     // Meet level ground first, then the slope from under the camera to the last meeting.
     let nearness = -ray[2] / heightM;
     for (let pass = 0; pass < MEETING_PASSES; pass++) {
-      const depthM = 1 / max(nearness, LEAST_NEARNESS);
+      const depthM = 1 / Math.max(nearness, LEAST_NEARNESS);
       const metM = green.heightM(positionM[0] + ray[0] * depthM, positionM[1] + ray[1] * depthM);
       nearness = ((metM - footM) / depthM - ray[2]) / heightM;
     }
@@ -69,7 +68,7 @@ function mixRays(from: Ray, to: Ray, share: number): Ray {
 function levelPart({ cameraM }: Drawing, { x, y, nearness }: Ray): number {
   const sideways = x - cameraM[0] * nearness;
   const ahead = y - cameraM[1] * nearness;
-  return sqrt(sideways * sideways + ahead * ahead);
+  return Math.sqrt(sideways * sideways + ahead * ahead);
 }
 
 /** The angle above the green's own horizon. */
@@ -84,14 +83,14 @@ function bearingOf(drawing: Drawing, ray: Ray): number {
 
 /** About how much turf a pixel covers. It grows with distance, and as the view grazes the ground. */
 function footprintM(drawing: Drawing, ray: Ray): number {
-  const depthM = 1 / max(ray.nearness, LEAST_NEARNESS);
-  const slant = max((depthM * levelPart(drawing, ray)) / drawing.cameraHeightM, 1);
-  return (depthM * sqrt(slant)) / drawing.lens.intrinsics.fx;
+  const depthM = 1 / Math.max(ray.nearness, LEAST_NEARNESS);
+  const slant = Math.max((depthM * levelPart(drawing, ray)) / drawing.cameraHeightM, 1);
+  return (depthM * Math.sqrt(slant)) / drawing.lens.intrinsics.fx;
 }
 
 /** A line of trees, shaped by the turf's own blotches, under a sky that deepens with height. */
 function distanceLuma(treeTile: Tile, bearing: number, upRad: number): number {
-  const skyLuma = max(236 - 130 * upRad, 180);
+  const skyLuma = Math.max(236 - 130 * upRad, 180);
   if (upRad > TALLEST_TREE_RAD) return skyLuma;
   const foliage = turfLuma(treeTile, 1.2 * bearing, 1.2 * upRad);
   const crown = turfLuma(treeTile, 0.25 * bearing, 0.1 * upRad);
@@ -119,14 +118,14 @@ function drawBand(drawing: Drawing, top: number, above: Ray[], below: Ray[]): vo
   const { width, height } = drawing.lens;
   for (let cell = 0; cell < above.length - 1; cell++) {
     const tile = tileFor(footprintM(drawing, above[cell + 1]));
-    const columns = min(CELL_PIXELS, width - cell * CELL_PIXELS);
+    const columns = Math.min(CELL_PIXELS, width - cell * CELL_PIXELS);
     const aboveEnd = mixRays(above[cell], above[cell + 1], columns / CELL_PIXELS);
     const belowEnd = mixRays(below[cell], below[cell + 1], columns / CELL_PIXELS);
-    for (let row = top; row < min(top + CELL_PIXELS, height); row++) {
+    for (let row = top; row < Math.min(top + CELL_PIXELS, height); row++) {
       const from = mixRays(above[cell], below[cell], (row - top) / CELL_PIXELS);
       const to = mixRays(aboveEnd, belowEnd, (row - top) / CELL_PIXELS);
       const first = row * width + cell * CELL_PIXELS;
-      if (min(from.nearness, to.nearness) > LEAST_NEARNESS) {
+      if (Math.min(from.nearness, to.nearness) > LEAST_NEARNESS) {
         drawTurf(drawing.pixels, first, first + columns, tile, from, to);
       } else {
         drawDistance(drawing, first, first + columns, from, to);

@@ -9,9 +9,6 @@ import { drawFigure, projectShape, type Figure } from './figures';
 import { drawLandscape } from './landscape';
 import type { Lens } from './lens';
 
-// Jest's sandbox makes each look-up of a global slow.
-const { imul } = Math;
-
 export interface Shot {
   /** When the middle row was exposed, on the sensors' clock. */
   timeS: number;
@@ -51,8 +48,8 @@ function expose(pixels: Uint8Array, brightness: number, noise: Random): void {
   const gain = Math.round(brightness * 256);
   const grainStart = Math.floor(noise.uniform() * GRAIN_WORDS);
   for (let index = 0; index < words.length; index++) {
-    const even = (imul(words[index] & 0xff00ff, gain) >> 8) & 0xff00ff;
-    const odd = imul((words[index] >> 8) & 0xff00ff, gain) & ~0xff00ff;
+    const even = (Math.imul(words[index] & 0xff00ff, gain) >> 8) & 0xff00ff;
+    const odd = Math.imul((words[index] >> 8) & 0xff00ff, gain) & ~0xff00ff;
     words[index] = (even | odd) + GRAIN[(grainStart + index) & (GRAIN_WORDS - 1)];
   }
 }

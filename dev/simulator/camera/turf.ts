@@ -4,9 +4,6 @@
  */
 import { Random } from '../random';
 
-// Jest's sandbox makes each look-up of a global slow.
-const { imul, min } = Math;
-
 export interface Tile {
   /** Texels each way. A power of two, so that a mask wraps a coordinate. */
   size: number;
@@ -47,11 +44,15 @@ function tileOf(size: number, lumaAt: (x: number, y: number) => number): Tile {
 
 /** Blends a texel's four corners: first along y, both sides at once, and then along x. */
 function blend(texels: Int32Array, size: number, placeX: number, placeY: number): number {
-  const corners = texels[imul((placeX >> 16) & (size - 1), size) | ((placeY >> 16) & (size - 1))];
+  const corners =
+    texels[Math.imul((placeX >> 16) & (size - 1), size) | ((placeY >> 16) & (size - 1))];
   const weightX = (placeX >> 8) & 255;
   const weightY = (placeY >> 8) & 255;
-  const sides = imul(corners & 0xff00ff, 256 - weightY) + imul((corners >> 8) & 0xff00ff, weightY);
-  return (imul(sides & 0xffff, 256 - weightX) + imul(sides >>> 16, weightX) + 0x8000) >> 16;
+  const sides =
+    Math.imul(corners & 0xff00ff, 256 - weightY) + Math.imul((corners >> 8) & 0xff00ff, weightY);
+  return (
+    (Math.imul(sides & 0xffff, 256 - weightX) + Math.imul(sides >>> 16, weightX) + 0x8000) >> 16
+  );
 }
 
 function mownStripes(): Tile {
@@ -101,7 +102,7 @@ export function drawTurf(
   let placeX = ((from.x / from.nearness) * placesPerM) | 0;
   let placeY = ((from.y / from.nearness) * placesPerM) | 0;
   for (let start = first; start < end; start += RUN_PIXELS) {
-    const stop = min(start + RUN_PIXELS, end);
+    const stop = Math.min(start + RUN_PIXELS, end);
     const share = (stop - first) / (end - first);
     const toPlaces = placesPerM / (from.nearness + (to.nearness - from.nearness) * share);
     const stopX = ((from.x + (to.x - from.x) * share) * toPlaces) | 0;

@@ -12,10 +12,12 @@ const TURNED_AWAY_RAD = 1.3;
 const MOVES_OFF_AFTER_S = 4;
 const MOVED_OFF = { x: 1.3, y: -1 };
 
+export const WAITING_WORDS = 'Waiting for a prompt';
+
 /** Before any prompt: reading the screen, a step from the ball. */
 export function wait(setup: Setup): Routine {
   const hold = inHand(setup.putt, { x: 0, y: -0.3 }, 1.05, { pitchRad: 0.4 });
-  return onPutt(setup, [stay('Waiting', hold, 0)], 'Waiting for a prompt');
+  return onPutt(setup, [stay(WAITING_WORDS, hold, 0)], WAITING_WORDS);
 }
 
 export function plumb(setup: Setup): Routine {

@@ -2,6 +2,7 @@ import type { LumaFrame } from '@/types/camera';
 import type { SensorEvent } from '@/types/motion';
 import type { Device } from '@/types/services';
 import type { Shot } from '../camera/shot';
+import { WAITING_WORDS } from '../golfer/stand';
 import type { Step } from '../golfer/steps';
 import type { Setup } from '../setup';
 import { Simulation } from '../Simulation';
@@ -39,7 +40,7 @@ export class LiveSimulator {
 
   private status: SimulatorStatus = {
     setup: this.simulation.setup,
-    words: this.simulation.words,
+    words: WAITING_WORDS,
     pace: 1,
   };
 
@@ -100,15 +101,24 @@ export class LiveSimulator {
       clearInterval(this.timer);
       this.timer = null;
     }
+    this.publishNewWords();
   }
 
   private beat(): void {
     this.simulation.run(TIMER_S * this.status.pace);
-    if (this.simulation.words !== this.status.words) this.publish();
+    this.publishNewWords();
+  }
+
+  private get words(): string {
+    return this.timer === null ? WAITING_WORDS : this.simulation.words;
+  }
+
+  private publishNewWords(): void {
+    if (this.words !== this.status.words) this.publish();
   }
 
   private publish(pace = this.status.pace): void {
-    this.status = { setup: this.setup, words: this.simulation.words, pace };
+    this.status = { setup: this.setup, words: this.words, pace };
     this.statusListeners.forEach((listener) => listener());
   }
 }
