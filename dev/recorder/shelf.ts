@@ -1,6 +1,6 @@
-export type RecordingFile = 'recording.json' | 'frames.gray';
+type RecordingFile = 'recording.json' | 'frames.gray';
 
-export interface ShelvedRecording {
+interface ShelvedRecording {
   name: string;
   files: { name: string; sizeBytes: number }[];
 }

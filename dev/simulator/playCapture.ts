@@ -29,7 +29,7 @@ const CAPTURES = {
   rollBack: [['roll-back', null]],
 } satisfies Record<string, [Step, Tap | null][]>;
 
-export interface CaptureListeners extends SimulationListeners {
+interface CaptureListeners extends SimulationListeners {
   onTap?(tap: Tap): void;
 }
 

@@ -7,7 +7,7 @@ import { clamp, interpolate } from '@/lib/maths/scalar';
 import type { Point } from '@/types/geometry';
 import { gradeAt, type Green } from '../green';
 
-export interface Launch {
+interface Launch {
   from: Point;
   /** From the y axis, positive to the left. */
   headingRad: number;

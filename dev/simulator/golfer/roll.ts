@@ -23,7 +23,7 @@ interface Roll {
 const HANDHELD = { behindM: 1.2, heightM: 1.3, pitchRad: 1.08 };
 const PROPPED = { behindM: 1, heightM: 0.7, pitchRad: 1.2 };
 const ADDRESS_S = 2;
-const WATCHING_AFTER_S = 2;
+export const WATCHING_AFTER_S = 2;
 const OUT_OF_VIEW_RAD = -0.95;
 /** Halfway through its time, a ball has gone three quarters of its way and has half its speed. */
 const MEETS_AT_SHARE = 0.5;

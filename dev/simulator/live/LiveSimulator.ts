@@ -10,7 +10,7 @@ import { Simulation } from '../Simulation';
 type EventListener = (event: SensorEvent) => void;
 type FrameListener = (frame: LumaFrame, shot: Shot) => void;
 
-export interface SimulatorStatus {
+interface SimulatorStatus {
   setup: Setup;
   /** What the golfer is doing. */
   words: string;
