@@ -49,10 +49,10 @@ test('on iOS, a half turn to the left adds up to 180° of alpha', () => {
   expect(Math.abs(turnedDeg - 180)).toBeLessThan(2);
 });
 
-test('on Android, raising the top edge by 1.4 rad adds up to that about x', () => {
+test('on Android, raising the top edge by 1.2 rad adds up to that about x', () => {
   const setup = { ...PERFECT_ON_LEVEL, platform: 'android' };
   const raise = readings(setup, ['walk-mark', 'plumb'], 'gyroscope');
-  expect(sum(raise.map(({ x }) => x * SAMPLE_S))).toBeCloseTo(1.4, 1);
+  expect(sum(raise.map(({ x }) => x * SAMPLE_S))).toBeCloseTo(1.2, 1);
 });
 
 test('integrating perfect sensors carries the phone from the ball to the cup', () => {

@@ -6,7 +6,8 @@ import { carry, ease, hump, inHand, onPutt, stay, type Move, type Routine } from
 
 const BEHIND_BALL = { x: 0.05, y: -2.1 };
 const PHONE_HEIGHT_M = 1.35;
-const NEARLY_UPRIGHT_RAD = 1.4;
+/** Tipped forward enough to show the ball above the app's panel. */
+const NEARLY_UPRIGHT_RAD = 1.2;
 const BALL_BELOW_MIDDLE_RAD = 0.09;
 const TURNED_AWAY_RAD = 1.3;
 const MOVES_OFF_AFTER_S = 4;
