@@ -3,6 +3,7 @@ import { planePutt } from '@/dev/simulator/green';
 import { LaidPhone } from '@/dev/testing/LaidPhone';
 import { calibrate, markBall, takeLevelRead } from '@/dev/testing/levelRead';
 import { pass, press, renderApp } from '@/dev/testing/renderApp';
+import * as solver from '@/lib/putt/solvePutt';
 import { UNCALIBRATED } from '@/store/calibration';
 
 const NO_OFFSET = { offsetXMps2: 0, offsetYMps2: 0, sensorOffsetMps2: [0, 0, 0] };
@@ -60,6 +61,13 @@ describe('a level read', () => {
     await open();
     await press('New case? Calibrate again');
     expect(screen.getByTestId('step-level-calibrate-1')).toBeOnTheScreen();
+  });
+
+  test('is one tap from the walk, which then becomes the preference', async () => {
+    const { store } = await open({ camera: 'working' });
+    await press('Walk read');
+    expect(screen.getByTestId('step-walk-mark')).toBeOnTheScreen();
+    expect(store.getState().settings.readMethod).toBe('walk');
   });
 
   test('that spends the last free one ends on its result, not the paywall', async () => {
@@ -146,6 +154,19 @@ describe('bad input names its cause, offers a retry and stores no read', () => {
     act(() => device.setForeground(false));
     act(() => device.setForeground(true));
     expectRefusal(store, 'Measuring was interrupted');
+  });
+
+  test('a slope that no ball would stay on', async () => {
+    const { simulator, store } = await open({ putt: planePutt(3, 20) });
+    await takeLevelRead(simulator);
+    expectRefusal(store, 'Steeper than any green');
+  });
+
+  test('a survey with no solution', async () => {
+    const { simulator, store } = await open();
+    jest.spyOn(solver, 'solvePutt').mockReturnValueOnce(null);
+    await takeLevelRead(simulator);
+    expectRefusal(store, 'Couldn’t read – try again');
   });
 
   test('a result that comes over 20 s after the last tap', async () => {

@@ -26,6 +26,12 @@ export function levelProblems(units: Units): Record<LevelProblem | MotionProblem
       message:
         'It lay across the putt or backwards, so left and right can’t be trusted. Start at the ball, and point its top edge at the cup.',
     },
+    tooSteep: {
+      icon: 'trending-up-outline',
+      title: 'Steeper than any green',
+      message:
+        'No ball would stay on the slope that the phone felt. Check that nothing is under it, and calibrate again if its case has changed.',
+    },
     calibrationMoved: {
       icon: 'locate-outline',
       title: 'The phone left its spot',

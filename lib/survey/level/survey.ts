@@ -22,6 +22,9 @@ const SAMPLE_STEP_M = 0.1;
 /** A rest farther aside than this says little about the line. */
 const FARTHEST_ASIDE_M = 1.5;
 
+/** No ball stays put on more than this, even at Stimp 6. So the phone lay on something else. */
+const STEEPEST_END_PCT = 13;
+
 /** How far a phone's seat in the grass tilts it from the ground beneath. */
 const SEATING_DOUBT_PCT = 0.25;
 
@@ -32,7 +35,7 @@ const DOUBT_PCT_PER_M = 0.025;
 const SAFE_GAP_M = 3;
 const GAP_DOUBT_PCT_PER_M = 0.07;
 
-export type SurveyProblem = LengthProblem | 'wrongWay';
+export type SurveyProblem = LengthProblem | 'wrongWay' | 'tooSteep';
 
 /** The ground at one rest. */
 interface Station {
@@ -44,6 +47,10 @@ interface Station {
 function gradeUnder({ forceMps2: [x, y, z] }: Rest, calibration: LevelCalibration): Point {
   const { offsetXMps2, offsetYMps2 } = calibration;
   return { x: (100 * (x - offsetXMps2)) / z, y: (100 * (y - offsetYMps2)) / z };
+}
+
+function steepnessPct({ gradePct }: Station): number {
+  return Math.hypot(gradePct.x, gradePct.y);
 }
 
 function sampleBetween(stations: Station[], lengthM: number): SlopeSample[] {
@@ -68,8 +75,7 @@ function sideGradeDoubtPct(stations: Station[], lengthM: number, headingDoubtRad
   const seatingPct =
     SEATING_DOUBT_PCT * Math.sqrt(1 / stations.length + 1 / CALIBRATION_REST_COUNT);
   const gapPct = GAP_DOUBT_PCT_PER_M * Math.max(0, Math.max(...gapsM) - SAFE_GAP_M);
-  const steepnessPct = mean(stations.map(({ gradePct }) => Math.hypot(gradePct.x, gradePct.y)));
-  const pointingPct = steepnessPct * headingDoubtRad;
+  const pointingPct = mean(stations.map(steepnessPct)) * headingDoubtRad;
   return Math.hypot(seatingPct, gapPct, pointingPct, DOUBT_PCT_PER_M * lengthM);
 }
 
@@ -90,13 +96,18 @@ export function surveyRests(
     alongM,
     gradePct: turnPoint(gradeUnder(rest, calibration), rest.headingRad - putt.headingRad),
   });
+  const [atBall, atCup] = [stationAt(0, ball), stationAt(lengthM, cup)];
+  if (Math.max(steepnessPct(atBall), steepnessPct(atCup)) > STEEPEST_END_PCT) {
+    return { ok: false, problem: 'tooSteep' };
+  }
+
   const spots = fromBall.slice(1, -1).flatMap((rest) => {
     const { x, y } = turnPoint(rest.placeM, -headingOf(cup.placeM));
     const isNear = Math.abs(x) < FARTHEST_ASIDE_M + Math.sqrt(rest.varianceM2);
     return isNear && y > 0 && y < lengthM ? [stationAt(y, rest)] : [];
   });
   spots.sort((a, b) => a.alongM - b.alongM);
-  const stations = [stationAt(0, ball), ...spots, stationAt(lengthM, cup)];
+  const stations = [atBall, ...spots, atCup];
   const doubt = {
     sideGradePct: sideGradeDoubtPct(stations, lengthM, putt.doubtRad),
     lengthM: Math.sqrt(cup.varianceM2),
