@@ -8,7 +8,7 @@ import { missPatternOf, type MissPattern } from './missPattern';
 import { averagePerRound, totalOf, trendPointOf, type TrendPoint } from './trend';
 import { workOnOf, type WorkOn } from './workOn';
 
-export interface StatsFilter {
+interface StatsFilter {
   /** How many of the latest rounds to count. Infinity counts them all. */
   roundCount: number;
   baseline: Baseline;
