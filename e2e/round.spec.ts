@@ -1,17 +1,8 @@
+import { hurryGolfer } from './support/golfer';
+import { tap } from './support/tap';
 import { expect, test } from './support/test';
 
 test.use({ isPaid: true, stored: { settings: { units: 'ft' } } });
-
-/** Presses each button in turn, once the pad has stopped guarding against a double tap. */
-async function tap(page, ...names) {
-  for (const name of names) {
-    await page.waitForFunction(() => {
-      const pad = document.querySelector('[data-testid=putt-pad]');
-      return !pad || getComputedStyle(pad).pointerEvents !== 'none';
-    });
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 async function startRound(page, startHole = 1) {
   await page.getByRole('tab', { name: 'Round' }).click();
@@ -77,4 +68,19 @@ test('a two-putt without a read takes four taps', async ({ app, page }) => {
   await tap(page, '20 feet', 'Missed short', '2 feet', 'Made');
   await expect(app.getByText('Hole 1: 2 putts')).toBeVisible();
   expect(await tapCount()).toBe(4);
+});
+
+test('a two-putt with a walked read takes seven taps', async ({ app, page, panel }) => {
+  await startRound(page);
+  const golfer = await hurryGolfer(panel);
+  const tapCount = await countTaps(page);
+  await tap(page, 'Read this putt');
+  await golfer.reaches('At the ball');
+  await tap(page, 'Mark');
+  await golfer.reaches('At the cup');
+  await tap(page, 'Hole');
+  await golfer.reaches('Back at the ball');
+  await tap(page, 'Done', 'Missed short', '2 feet', 'Made');
+  await expect(app.getByText('Hole 1: 2 putts')).toBeVisible();
+  expect(await tapCount()).toBe(7);
 });

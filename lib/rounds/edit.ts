@@ -4,7 +4,7 @@ import { holeOf, isMiss, type Hole } from './holes';
 import { lieAt } from './play';
 import { withHole, type Stroke } from './withHole';
 
-export type PuttEdit = Pick<Putt, 'startDistM' | 'slopeBand' | 'outcome' | 'leaveDistM'>;
+type PuttEdit = Pick<Putt, 'startDistM' | 'slopeBand' | 'outcome' | 'leaveDistM'>;
 
 function pickUpOf({ status }: Hole): HoleEnding | null {
   return status === 'pickUp' ? status : null;
