@@ -84,3 +84,11 @@ test('a two-putt with a walked read takes seven taps', async ({ app, page, panel
   await expect(app.getByText('Hole 1: 2 putts')).toBeVisible();
   expect(await tapCount()).toBe(7);
 });
+
+test('the hole list shows the current hole again after another screen', async ({ app, page }) => {
+  await startRound(page, 10);
+  await tap(page, 'Past rounds');
+  await expect(app.getByRole('heading', { name: 'No rounds yet' })).toBeVisible();
+  await page.goBack();
+  await expect(app.getByRole('button', { name: 'Hole 10, not played' })).toBeInViewport();
+});

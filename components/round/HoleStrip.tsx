@@ -17,13 +17,14 @@ export function HoleStrip({ card }: { card: Scorecard }): ReactNode {
   const dispatch = useAppDispatch();
   const animated = !useIsMotionReduced();
   const list = useRef<FlashListRef<Hole>>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [contentWidth, setContentWidth] = useState(0);
   const { currentHole } = card.round;
 
+  // The list loses its place whenever it is laid out afresh, which shows as a change of width.
   useEffect(() => {
-    if (!isLaidOut) return;
+    if (contentWidth === 0) return;
     void list.current?.scrollToIndex({ index: currentHole - 1, viewPosition: 0.5, animated });
-  }, [animated, currentHole, isLaidOut]);
+  }, [animated, contentWidth, currentHole]);
 
   return (
     <View style={styles.strip}>
@@ -34,7 +35,7 @@ export function HoleStrip({ card }: { card: Scorecard }): ReactNode {
         contentContainerStyle={styles.holes}
         data={holesOf(card)}
         keyExtractor={({ number }) => String(number)}
-        onLoad={() => setIsLaidOut(true)}
+        onContentSizeChange={(width) => setContentWidth(width)}
         renderItem={({ item: hole }) => (
           <HoleBox
             hole={hole}

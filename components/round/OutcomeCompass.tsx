@@ -40,7 +40,8 @@ export function OutcomeCompass({ lowerLeft, lowerRight, ...keyProps }: Props): R
   );
 }
 
-const ROW_ORDER: StruckOutcome[] = ['left', 'short', 'made', 'long', 'right'];
+/** Made comes last, so that it is the key to get a line of its own when large text wraps the row. */
+const ROW_ORDER: StruckOutcome[] = ['left', 'short', 'long', 'right', 'made'];
 
 /** The same keys in one line, where the read needs the room. */
 export function OutcomeRow(keyProps: Pick<Props, 'onOutcome' | 'isSecondary'>): ReactNode {

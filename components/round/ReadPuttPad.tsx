@@ -72,5 +72,5 @@ export function ReadPuttPad({ roundId, draft }: Props): ReactNode {
 const styles = StyleSheet.create({
   pad: { marginTop: -SPACE.gap },
   head: { flexDirection: 'row', alignItems: 'center' },
-  question: { flex: 1 },
+  question: { flex: 1, paddingVertical: SPACE.tight },
 });
