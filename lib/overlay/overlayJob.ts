@@ -5,7 +5,7 @@
  */
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
 import { distanceBetween } from '@/lib/maths/point';
-import { findDiscs, windowAround, type DiscSearch } from '@/lib/vision/findDiscs';
+import { findDiscs, windowAround, type DiscSearch, type PixelWindow } from '@/lib/vision/findDiscs';
 import { lensOf } from '@/lib/vision/lens';
 import { clarityOf, measureDisc, type Disc } from '@/lib/vision/measureDisc';
 import {
@@ -26,7 +26,19 @@ const LEAST_CUP_RADIUS_PX = 4;
 /** A light disc that looks flatter than this is a marker or a leaf. */
 const LEAST_BALL_ASPECT = 0.75;
 
-const STRIP_COUNT = 6;
+/**
+ * Where to search, as shares of the frame from the top of the screen. The preview crops the sides,
+ * the panel hides the bottom, and the ball lies below the cup.
+ */
+const BALL_BAND = { from: 0.2, to: 0.85 };
+const CUP_BAND = { from: 0.08, to: 0.56 };
+const SIDE_MARGIN = 0.15;
+
+/** How many places one frame's search may try. Small discs need them closer, so a narrower strip. */
+const PLACES_PER_FRAME = 2500;
+/** With both in view, one frame in this many looks for others. It is odd, so each kind has turns. */
+const IDLE_SEARCH_PERIOD = 3;
+
 /** Of each kind. It bounds the work on a practice green. */
 const MOST_FOLLOWED = 3;
 /** How far from its expected place a disc is sought, in its own radii. */
@@ -47,6 +59,9 @@ interface FollowedDisc extends Disc {
 /** One kind of disc: what to look for, and those in view. */
 interface Watch {
   search: Omit<DiscSearch, 'window'>;
+  band: { from: number; to: number };
+  /** How far through its band the search has got. */
+  searchedPx: number;
   discs: FollowedDisc[];
 }
 
@@ -77,8 +92,8 @@ function startOverlay(frame: FrameInfo, lengthM: number): OverlayState {
   };
   return {
     anchor: createTurfAnchor(),
-    balls: { search: ballSearch, discs: [] },
-    cups: { search: cupSearch, discs: [] },
+    balls: { search: ballSearch, band: BALL_BAND, searchedPx: 0, discs: [] },
+    cups: { search: cupSearch, band: CUP_BAND, searchedPx: 0, discs: [] },
     frameCount: 0,
   };
 }
@@ -95,15 +110,21 @@ function follow(watch: Watch, frame: LumaFrame): void {
   });
 }
 
-function searchStrip(watch: Watch, frame: LumaFrame, strip: number): void {
+function nextStrip(watch: Watch, frame: LumaFrame): PixelWindow {
   'worklet';
-  const widthPx = frame.width / STRIP_COUNT;
-  const window = {
-    left: strip * widthPx,
-    right: (strip + 1) * widthPx,
-    top: 0,
-    bottom: frame.height,
-  };
+  const { band, search } = watch;
+  const [top, bottom] = [SIDE_MARGIN * frame.height, (1 - SIDE_MARGIN) * frame.height];
+  const pixelsPerPlace = search.leastRadiusPx * Math.max(1, search.leastRadiusPx * search.aspect);
+  const widthPx = (PLACES_PER_FRAME * pixelsPerPlace) / (bottom - top);
+  const left = band.from * frame.width + watch.searchedPx;
+  const end = band.to * frame.width;
+  watch.searchedPx = left + widthPx < end ? watch.searchedPx + widthPx : 0;
+  return { left, right: Math.min(left + widthPx, end), top, bottom };
+}
+
+function searchNextStrip(watch: Watch, frame: LumaFrame): void {
+  'worklet';
+  const window = nextStrip(watch, frame);
   const found = findDiscs(frame, { ...watch.search, window }).map((disc) => ({
     ...disc,
     stepXPx: 0,
@@ -123,7 +144,9 @@ function stepOverlay(state: OverlayState, frame: LumaFrame): OverlayFindings {
   follow(balls, frame);
   follow(cups, frame);
   const turn = state.frameCount++;
-  searchStrip(turn % 2 === 0 ? balls : cups, frame, Math.floor(turn / 2) % STRIP_COUNT);
+  const hasBoth = balls.discs.length > 0 && cups.discs.length > 0;
+  if (!hasBoth || turn % IDLE_SEARCH_PERIOD === 0)
+    searchNextStrip(turn % 2 === 0 ? balls : cups, frame);
 
   const copyOf = (watch: Watch): Disc[] => watch.discs.map((disc) => ({ ...disc }));
   return {
