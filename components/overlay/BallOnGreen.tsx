@@ -25,7 +25,7 @@ interface Props {
   preview: Size;
 }
 
-/** Rolls once when it is mounted. At rest it is hidden, since the real ball is there. */
+/** Rolls once when it is mounted. */
 export function BallOnGreen({ path, groundPath, view, preview }: Props): ReactNode {
   const { ball } = useRollingBall(path);
   const alongM = groundPath.map((pointM) => pointM[1]);
@@ -36,7 +36,7 @@ export function BallOnGreen({ path, groundPath, view, preview }: Props): ReactNo
     const puttView = view.get();
     const z = interpolate(y, alongM, heightsM, Extrapolation.CLAMP);
     const point = puttView && project([x, y, z], puttView, preview);
-    if (!point || y === 0) return { opacity: 0 };
+    if (!point) return { opacity: 0 };
     const size = scale * (2 * BALL_RADIUS_M * point.pointsPerM + EXTRA_SIZE);
     return {
       opacity: 1,

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { G, Path, type PathProps } from 'react-native-svg';
 import { useUnits } from '@/components/app/useUnits';
-import { usePalette } from '@/components/ui/theme';
+import { PALETTES } from '@/components/ui/theme';
 import { formatOffset } from '@/lib/format/distance';
 import { aimHeadline, playsAsWords } from '@/lib/format/readWords';
 import type { GroundPlan } from '@/lib/overlay/groundPlan';
@@ -25,6 +25,25 @@ interface LayerProps extends PathProps {
   part: keyof Picture['paths'];
 }
 
+const { page: BLACK, text: IVORY, highlight: GOLD } = PALETTES.dark;
+
+/** From the turf up. Each stroke lies on a wider black one, for sunlight. */
+const LAYERS: Omit<LayerProps, 'picture'>[] = [
+  { part: 'arrows', stroke: BLACK, strokeWidth: 3.5, strokeOpacity: 0.3 },
+  { part: 'arrows', stroke: IVORY, strokeWidth: 1.5, strokeOpacity: 0.7 },
+  { part: 'breakArea', fill: GOLD, fillOpacity: 0.35 },
+  { part: 'ribbon', stroke: GOLD, strokeWidth: 13, strokeOpacity: 0.2 },
+  { part: 'startLine', stroke: BLACK, strokeWidth: 3.5, strokeDasharray: '4 8' },
+  { part: 'startLine', stroke: IVORY, strokeWidth: 1.8, strokeDasharray: '4 8' },
+  { part: 'rings', stroke: BLACK, strokeWidth: 3.5 },
+  { part: 'rings', stroke: GOLD, strokeWidth: 1.8 },
+  { part: 'ribbon', stroke: BLACK, strokeWidth: 2.6 },
+  { part: 'ribbon', fill: GOLD },
+  { part: 'aimRange', stroke: BLACK, strokeWidth: 5 },
+  { part: 'aimRange', stroke: IVORY, strokeWidth: 2.5 },
+  { part: 'lozenge', fill: GOLD, stroke: BLACK, strokeWidth: 1.5 },
+];
+
 function Layer({ picture, part, ...look }: LayerProps): ReactNode {
   const animatedProps = useAnimatedProps(() => ({ d: picture.get().paths[part] }));
   return <AnimatedPath animatedProps={animatedProps} {...look} />;
@@ -37,12 +56,10 @@ interface Props {
   preview: Size;
 }
 
-/** The read, in perspective on the turf. Each stroke lies on a wider black one, for sunlight. */
+/** The read, in perspective on the turf. */
 export function LineOnGreen({ plan, solution, view, preview }: Props): ReactNode {
   const units = useUnits();
-  const { page: black, text: ivory, highlight: gold } = usePalette();
   const picture = useDerivedValue(() => drawPicture(plan, view.get(), preview));
-  const isAimedRight = solution.aimOffsetCm >= 0;
 
   return (
     <>
@@ -53,56 +70,21 @@ export function LineOnGreen({ plan, solution, view, preview }: Props): ReactNode
         style={StyleSheet.absoluteFill}
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Layer
-            picture={picture}
-            part="arrows"
-            stroke={black}
-            strokeWidth={3.5}
-            strokeOpacity={0.3}
-          />
-          <Layer
-            picture={picture}
-            part="arrows"
-            stroke={ivory}
-            strokeWidth={1.5}
-            strokeOpacity={0.7}
-          />
-          <Layer picture={picture} part="breakArea" fill={gold} fillOpacity={0.3} />
-          <Layer
-            picture={picture}
-            part="startLine"
-            stroke={black}
-            strokeWidth={4}
-            strokeDasharray="5 8"
-          />
-          <Layer
-            picture={picture}
-            part="startLine"
-            stroke={ivory}
-            strokeWidth={2}
-            strokeDasharray="5 8"
-          />
-          <Layer picture={picture} part="rings" stroke={black} strokeWidth={4} />
-          <Layer picture={picture} part="rings" stroke={ivory} strokeWidth={1.8} />
-          <Layer picture={picture} part="ribbon" stroke={black} strokeWidth={3} />
-          <Layer picture={picture} part="ribbon" fill={gold} />
-          <Layer picture={picture} part="aimRange" stroke={black} strokeWidth={5} />
-          <Layer picture={picture} part="aimRange" stroke={gold} strokeWidth={2.5} />
-          <Layer picture={picture} part="lozenge" fill={gold} stroke={black} strokeWidth={1.5} />
+          {LAYERS.map((layer, index) => (
+            <Layer key={index} picture={picture} {...layer} />
+          ))}
         </G>
       </Svg>
       <SideTag
         picture={picture}
         place="middle"
-        side={isAimedRight ? 'left' : 'right'}
         label="Break"
         figure={formatOffset(solution.breakCm, units)}
       />
       <SideTag
         picture={picture}
         place="ball"
-        side="left"
-        label="Plays"
+        label="Plays as"
         figure={playsAsWords(solution.playsAsM, units)}
       />
       <AimTag picture={picture} words={aimHeadline(solution, units)} />

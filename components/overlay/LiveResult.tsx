@@ -5,14 +5,12 @@ import { CAMERA_PROBLEMS } from '@/components/camera/cameraProblems';
 import { CameraScreen } from '@/components/camera/CameraScreen';
 import { GlassButton } from '@/components/camera/GlassButton';
 import { Shutter } from '@/components/camera/Shutter';
-import { StatusPill } from '@/components/camera/StatusPill';
 import { MOTION_PROBLEMS } from '@/components/capture/motionProblems';
 import { Adjustments, type AdjustmentProps } from '@/components/result/Adjustments';
 import { ReadFigures } from '@/components/result/ReadFigures';
 import { Button } from '@/components/ui/Button';
 import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { PALETTES, RADIUS, SPACE } from '@/components/ui/theme';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { planGround } from '@/lib/overlay/groundPlan';
 import { createOverlayJob } from '@/lib/overlay/overlayJob';
@@ -21,7 +19,7 @@ import type { SolvedPutt } from '@/types/read';
 import { BallOnGreen } from './BallOnGreen';
 import { LineOnGreen } from './LineOnGreen';
 import { PreviewSurface } from './PreviewSurface';
-import { SightPrompt } from './SightPrompt';
+import { SightPrompt, SightStatus } from './SightPrompt';
 import { ringCentre, SightRing } from './SightRing';
 import { Tool, ToolRail } from './ToolRail';
 import { useSighting } from './useSighting';
@@ -59,10 +57,9 @@ export function LiveResult({
 
   const isHeld = stage === 'held';
   const isPointing = stage === 'needsBall' || stage === 'needsCup';
-  const prompt = !isHeld && <SightPrompt stage={stage} />;
+  const prompt = !isHeld && stage !== 'noCup' && <SightPrompt stage={stage} />;
   const isPromptInPanel = isPointing || hasLargeText;
 
-  useAnnouncement(isHeld ? 'The line is on the green' : null);
   useEffect(() => {
     if (motionProblem) onFailure(MOTION_PROBLEMS[motionProblem].title);
   }, [motionProblem, onFailure]);
@@ -113,9 +110,7 @@ export function LiveResult({
       fallback={<Button kind="outlined" label="Show the map" onPress={onShowMap} />}
       onClose={router.back}
       overlay={drawing}
-      status={
-        isHeld ? <StatusPill kind="good" label="Line locked" /> : <StatusPill label="Sighting" />
-      }
+      status={<SightStatus stage={stage} />}
       corner={<GlassButton icon="map-outline" label="Show the map" onPress={onShowMap} />}
       stage={
         <>

@@ -1,35 +1,48 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Prompt } from '@/components/camera/Prompt';
+import { StatusPill } from '@/components/camera/StatusPill';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { SightingStage } from '@/lib/overlay/sighting';
 
-type Stage = Exclude<SightingStage, 'held'>;
+const STATUSES: Record<SightingStage, ComponentProps<typeof StatusPill>> = {
+  searching: { label: 'Sighting' },
+  needsBall: { label: 'Sighting' },
+  needsCup: { label: 'Sighting' },
+  noCup: { label: 'Tap the cup', kind: 'warning' },
+  misfit: { label: 'Doesn’t fit', kind: 'warning' },
+  lost: { label: 'Sight again', kind: 'warning' },
+  held: { label: 'Line locked', kind: 'good' },
+};
 
-const PROMPTS: Record<Stage, { title: string; detail: string }> = {
+/** A missing cup has only its status. A prompt would cover the far end of the putt. */
+const PROMPTS = {
   searching: {
     title: 'Sight the ball and cup',
-    detail:
-      'Stand two steps behind the ball. If no line appears, tap the ball’s picture, then the cup’s.',
+    detail: 'Stand two steps behind the ball. No line? Tap each in the picture.',
   },
-  noCup: { title: 'Where is the cup?', detail: 'The ball is in view. Tap the cup in the picture.' },
   misfit: {
     title: 'That doesn’t fit this putt',
-    detail:
-      'From behind your ball, tap its picture, then the cup’s. Check the length under Adjust.',
+    detail: 'Tap your ball’s picture, then the cup’s, or check the length under Adjust.',
   },
   lost: {
     title: 'Sight the ball and cup again',
-    detail: 'The phone has moved off. Hold it still behind the ball, with both in view.',
+    detail: 'Hold the phone still behind the ball. No line? Tap each in the picture.',
   },
   needsBall: {
     title: 'Point out the ball',
-    detail: 'Put it in the ring and press Ball, or tap its picture.',
+    detail: 'Aim the ring at it and press Ball, or tap its picture.',
   },
   needsCup: {
     title: 'Point out the cup',
-    detail: 'Put it in the ring and press Cup, or tap its picture.',
+    detail: 'Aim the ring at it and press Cup, or tap its picture.',
   },
 };
 
-export function SightPrompt({ stage }: { stage: Stage }): ReactNode {
+export function SightStatus({ stage }: { stage: SightingStage }): ReactNode {
+  useAnnouncement(stage in PROMPTS ? null : STATUSES[stage].label);
+  return <StatusPill {...STATUSES[stage]} />;
+}
+
+export function SightPrompt({ stage }: { stage: keyof typeof PROMPTS }): ReactNode {
   return <Prompt step="sight" {...PROMPTS[stage]} />;
 }

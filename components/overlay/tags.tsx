@@ -48,15 +48,15 @@ export function AimTag({
 }
 
 interface SideTagProps extends Pick<HungProps, 'picture' | 'place'> {
-  side: 'left' | 'right';
   label: string;
   figure: string;
 }
 
-export function SideTag({ side, label, figure, ...hanging }: SideTagProps): ReactNode {
+/** Hangs to the left of its place, away from the tools. */
+export function SideTag({ label, figure, ...hanging }: SideTagProps): ReactNode {
   const styles = useStyles();
   return (
-    <Hung {...hanging} style={styles[side]}>
+    <Hung {...hanging} style={styles.beside}>
       <View style={styles.glassPlate}>
         <Text variant="caps" tone="accent" allowFontScaling={false}>
           {label}
@@ -72,8 +72,7 @@ export function SideTag({ side, label, figure, ...hanging }: SideTagProps): Reac
 const useStyles = themedStyles((palette) => ({
   hung: { position: 'absolute', width: ROOM },
   above: { left: -ROOM / 2, top: -72, height: 53, alignItems: 'center' },
-  left: { left: -ROOM - CLEAR_OF_LINE, top: -14, alignItems: 'flex-end' },
-  right: { left: CLEAR_OF_LINE, top: -14, alignItems: 'flex-start' },
+  beside: { left: -ROOM - CLEAR_OF_LINE, top: -14, alignItems: 'flex-end' },
   goldPlate: {
     paddingVertical: 3,
     paddingHorizontal: 10,

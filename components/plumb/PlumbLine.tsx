@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { usePalette } from '@/components/ui/theme';
 
 /** Tall enough to reach past both ends of any phone. The drawing turns about its centre. */
@@ -10,13 +10,13 @@ const HEIGHT = 1200;
 
 const VERTICAL = `M0 ${-HEIGHT / 2} V-14 l10 14 l-10 14 l-10 -14 l10 -14 M0 14 V${HEIGHT / 2}`;
 const LEVEL = 'M-140 0 H-36 M36 0 H140 M-140 -7 v14 M140 -7 v14 M-88 -4 v8 M88 -4 v8';
-const BOB = 'M-4 58 h8 v8 l13 12 l-17 52 l-17 -52 l13 -12 z';
-const BOB_SHADE = 'M0 58 h4 v8 l13 12 l-17 52 z';
-const STRING = `M0 ${-HEIGHT / 2} V58`;
+const BOB = 'M-4 -30 h8 v8 l13 12 l-17 52 l-17 -52 l13 -12 z';
+const BOB_SHADE = 'M0 -30 h4 v8 l13 12 l-17 52 z';
+const STRING = `M0 ${-HEIGHT / 2} V-30`;
 
 interface Props {
   leanDeg: SharedValue<number | null>;
-  /** Ends the line in a bob. Over the camera it would hide the ball. */
+  /** Ends the line in a bob, over a rule that lies as the phone's edge does. For use with no camera. */
   hasBob?: boolean;
 }
 
@@ -31,7 +31,8 @@ export function PlumbLine({ leanDeg, hasBob }: Props): ReactNode {
 
   return (
     <View aria-hidden style={styles.centred}>
-      <Animated.View testID="plumb-line" style={hanging}>
+      {hasBob && <View style={[styles.edge, { backgroundColor: palette.outline }]} />}
+      <Animated.View style={hanging}>
         <Svg
           width={WIDTH}
           height={HEIGHT}
@@ -42,8 +43,13 @@ export function PlumbLine({ leanDeg, hasBob }: Props): ReactNode {
             <Path d={LEVEL} stroke={palette.text} strokeWidth={1.5} />
             <Path d={line} stroke={palette.highlight} strokeWidth={2} />
           </G>
-          {hasBob && <Path d={BOB} fill={palette.highlight} />}
-          {hasBob && <Path d={BOB_SHADE} fill={palette.page} opacity={0.25} />}
+          {hasBob && (
+            <>
+              <Circle r={62} fill={palette.wash} stroke={palette.accentBorder} />
+              <Path d={BOB} fill={palette.highlight} />
+              <Path d={BOB_SHADE} fill={palette.page} opacity={0.25} />
+            </>
+          )}
         </Svg>
       </Animated.View>
     </View>
@@ -51,6 +57,7 @@ export function PlumbLine({ leanDeg, hasBob }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: '50%', left: 0, right: 0, height: 1 },
   centred: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 /** What is drawn on the green, laid on its surveyed surface. Points are metres in the putt's frame. */
 import { CUP_RADIUS_M } from '@/lib/constants';
-import { clamp } from '@/lib/maths/scalar';
+import { clamp, interpolate } from '@/lib/maths/scalar';
 import { createSlopeMap, type SlopeMap } from '@/lib/putt/slopeMap';
 import type { Point, Vector3 } from '@/types/geometry';
 import type { SolvedPutt } from '@/types/read';
@@ -8,8 +8,9 @@ import type { SolvedPutt } from '@/types/read';
 /** Enough for a curve to look smooth, and few enough to draw at the screen's own rate. */
 const CURVE_STEPS = 24;
 const HEIGHT_STEP_M = 0.1;
+const TRIM_STEP_M = 0.01;
 
-const BALL_RING_RADIUS_M = 0.075;
+const BALL_RING_RADIUS_M = 0.085;
 const CUP_RING_RADIUS_M = 1.6 * CUP_RADIUS_M;
 
 const ARROW_ROWS = 6;
@@ -19,7 +20,7 @@ const ARROW_OFFSETS_M = [-0.5, -0.25, 0.25, 0.5];
 const ARROW = { leastGrade: 0.003, halfLengthMPerGrade: 2.5, leastHalfM: 0.025, mostHalfM: 0.08 };
 
 export interface GroundPlan {
-  /** The ball's way to the cup. */
+  /** The ball's way, from its ring to the lip of the cup, so that neither is hidden. */
   path: Vector3[];
   /** Straight from the ball to the aim. */
   startLine: Vector3[];
@@ -43,6 +44,20 @@ function heightAt(gradeAt: SlopeMap, { x, y }: Point): number {
     heightM += (gradeAt(0, (y * (step + 0.5)) / stepCount).y * y) / stepCount;
   }
   return heightM;
+}
+
+/** Evens out a line's points, and drops those inside the ball's ring or the cup. */
+function betweenBallAndCup(line: Point[], lengthM: number): Point[] {
+  const fineSteps = Math.ceil(lengthM / TRIM_STEP_M);
+  const spots = Array.from({ length: fineSteps }, (_, step) => {
+    const index = ((line.length - 1) * step) / fineSteps;
+    const [from, to] = [line[Math.floor(index)], line[Math.floor(index) + 1]];
+    return { x: interpolate(from.x, to.x, index % 1), y: interpolate(from.y, to.y, index % 1) };
+  }).filter(
+    ({ x, y }) =>
+      Math.hypot(x, y) > BALL_RING_RADIUS_M && Math.hypot(x, y - lengthM) > CUP_RADIUS_M,
+  );
+  return alongCurve((share) => spots[Math.round(share * (spots.length - 1))]);
 }
 
 function ring(y: number, radiusM: number): Point[] {
@@ -82,9 +97,9 @@ export function planGround({ survey, solution }: SolvedPutt): GroundPlan {
   });
 
   return {
-    path: alongCurve((share) => onTurf(path[Math.round(share * (path.length - 1))])),
-    startLine: alongCurve((share) =>
-      onTurf({ x: (share * aimOffsetCm) / 100, y: share * lengthM }),
+    path: betweenBallAndCup(path, lengthM).map(onTurf),
+    startLine: betweenBallAndCup([path[0], { x: aimOffsetCm / 100, y: lengthM }], lengthM).map(
+      onTurf,
     ),
     aim: besideCup(aimOffsetCm),
     aimRange: [besideCup(aimOffsetCm - aimRangeCm), besideCup(aimOffsetCm + aimRangeCm)],

@@ -4,8 +4,8 @@ import type { Point, Size, Vector3 } from '@/types/geometry';
 import type { GroundPlan } from './groundPlan';
 import { project, type PuttView, type ViewPoint } from './project';
 
-/** The line is a little narrower than the ball, but never too thin to see in the sun. */
-const RIBBON = { halfWidthM: 0.016, leastHalfWidth: 1.4, mostHalfWidth: 7 };
+/** The line is about half as wide as the ball, but never too thin to see in the sun. */
+const RIBBON = { halfWidthM: 0.012, leastHalfWidth: 1.4, mostHalfWidth: 6 };
 
 /** The aim's lozenge stands on its lowest corner, and keeps its size at any distance. */
 const LOZENGE = { halfWidth: 7, halfHeight: 10 };
@@ -73,7 +73,7 @@ export function drawPicture(plan: GroundPlan, view: PuttView | null, preview: Si
       lozenge: aim ? lozengeOn(aim) : '',
     },
     places: {
-      ball: place(plan.path[0]),
+      ball: place([0, 0, 0]),
       middle: place(plan.startLine[plan.startLine.length >> 1]),
       aim,
     },
