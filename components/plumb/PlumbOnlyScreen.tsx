@@ -31,7 +31,7 @@ function sideOf(slopePct: number): Side {
 /** What a read opens in without the camera. It stores nothing, and spends no free read. */
 export function PlumbOnlyScreen({ access, onLevelRead, onClose }: Props): ReactNode {
   const { device } = useServices();
-  const { leanDeg, slopePct, isCalibrated, problem, retry } = usePlumb();
+  const { leanDeg, slopePct, plumb, problem, retry } = usePlumb();
 
   if (problem) {
     return <CaptureProblem problem={MOTION_PROBLEMS[problem]} onRetry={retry} onClose={onClose} />;
@@ -67,7 +67,7 @@ export function PlumbOnlyScreen({ access, onLevelRead, onClose }: Props): ReactN
             style={GROW}
           />
         )}
-        {!isCalibrated && (
+        {!plumb.isCalibrated && (
           <Button
             kind="outlined"
             label="Calibrate"

@@ -25,11 +25,11 @@ function sideOf(read: Read): Side {
 function PlumbOverRead({ read }: { read: Read }): ReactNode {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
-  const { leanDeg, slopePct, problem, retry } = usePlumb();
+  const { leanDeg, slopePct, plumb, problem, retry } = usePlumb();
   const isUpright = slopePct !== null;
 
   function save(): void {
-    dispatch(reads.saved([{ ...read, plumbDeg: leanDeg.get() }]));
+    dispatch(reads.saved([{ ...read, plumbDeg: plumb.leanDeg }]));
     playHaptic('tick');
     router.back();
   }

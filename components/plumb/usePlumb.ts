@@ -9,7 +9,8 @@ interface LivePlumb extends ReturnType<typeof useMotion> {
   leanDeg: SharedValue<number | null>;
   /** Changes only by whole percent. Positive where the right side is low. */
   slopePct: number | null;
-  isCalibrated: boolean;
+  /** For what is read once, and not drawn. */
+  plumb: Pick<Plumb, 'leanDeg' | 'isCalibrated'>;
 }
 
 export function usePlumb(): LivePlumb {
@@ -26,5 +27,5 @@ export function usePlumb(): LivePlumb {
     },
   });
 
-  return { ...motion, leanDeg, slopePct, isCalibrated: plumb.isCalibrated };
+  return { ...motion, leanDeg, slopePct, plumb };
 }
