@@ -40,7 +40,7 @@ export function StoredDataGate({ children }: { children: ReactNode }): ReactNode
         <Notice
           icon="file-tray-outline"
           title="Couldn’t open your data"
-          message="The phone’s storage didn’t answer. Nothing has been changed or deleted. If trying again doesn’t help, restart the phone."
+          message="The phone’s storage didn’t answer. Nothing has been changed or deleted. If trying again doesn’t help, close Borrowline fully and open it again."
         >
           <Button label="Try again" onPress={() => dispatch(dataRequested())} />
         </Notice>

@@ -42,6 +42,7 @@ export class Archive {
   private readonly samples = new Map<string, SlopeSample[]>();
   private hasVersion = false;
 
+  private keyCountAtLaunch = 0;
   private mustErase = false;
   private lastSave: Promise<unknown> = Promise.resolve();
 
@@ -49,7 +50,13 @@ export class Archive {
 
   /** Must succeed before anything is saved. */
   async load(now: Date): Promise<StoredData | 'newerFormat'> {
-    const found = await readStorage(this.storage, now);
+    // iOS hides a key that it has failed to read, until the app is next launched. A second try
+    // would load that key as empty, and the next save would write over it.
+    const keys = await this.storage.getAllKeys();
+    if (keys.length < this.keyCountAtLaunch) throw new Error('Storage has lost sight of a key.');
+    this.keyCountAtLaunch = keys.length;
+
+    const found = await readStorage(this.storage, keys, now);
     if (found === 'newerFormat') return found;
     this.contents = found.contents;
     this.hasVersion = found.hasVersion;

@@ -93,6 +93,15 @@ test('a failed load can be tried again', async () => {
   expect(store.getState()).toMatchObject(STORED);
 });
 
+test('a key that iOS hides after failing to read it isn’t written over on a second try', async () => {
+  storage.fails = (call, key) => call === 'getItem' && key === 'putts';
+  const store = await launchStore(storage);
+  storage.values.delete('putts');
+  await store.dispatch(dataRequested());
+  await tap(store, ...LATER_TAP);
+  expect(storage.writtenKeys).toEqual([]);
+});
+
 test('data from a newer format is left untouched', async () => {
   storage.values.set('formatVersion', '2');
   storage.values.set('putts', '{"anotherShape":true}');

@@ -32,6 +32,7 @@ interface Found {
 /** Reads and checks everything but the slope samples. It never writes, and rejects if a read does. */
 export async function readStorage(
   storage: KeyValueStorage,
+  keys: readonly string[],
   now: Date,
 ): Promise<Found | 'newerFormat'> {
   const repairs: Write[] = [];
@@ -66,7 +67,6 @@ export async function readStorage(
       decodeFields(text, calibrationSchema, values.calibration),
     )) ?? values.calibration;
 
-  const keys = await storage.getAllKeys();
   for (const name of COLLECTION_NAMES) {
     for (const number of pageNumbersAmong(keys, name)) {
       const records = await read(pageKey(name, number), (text) =>
