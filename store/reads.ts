@@ -5,6 +5,7 @@ import type { Read, ReadMethod, SlopeSample, SolvedPutt, Survey, SurveyDoubt } f
 import { freeReadSpent } from './access';
 import { reads } from './collections';
 import type { AppState, AppThunk } from './createStore';
+import { roundedAsStored } from './persistence/sampleRows';
 import { practiceCorrected } from './practice';
 import { readPutInPlay } from './roundActions';
 import { selectRoundAwaitingRead } from './rounds';
@@ -34,28 +35,19 @@ export function selectSolvedPutt(state: AppState, read: Read): SolvedPutt | null
   return samples ? solve(samples, read.lengthM, read.doubt, read.stimpFt) : null;
 }
 
-/** Millimetres and thousandths of a percent are finer than any survey, and a third of the size to store. */
-function compact({ s, x, y, z, gradeXPct, gradeYPct }: SlopeSample): SlopeSample {
-  const round = (value: number): number => Math.round(value * 1000) / 1000;
-  return {
-    s: round(s),
-    x: round(x),
-    y: round(y),
-    z: round(z),
-    gradeXPct: round(gradeXPct),
-    gradeYPct: round(gradeYPct),
-  };
-}
-
 type ReadFacts = Pick<Read, 'id' | 'createdAt' | 'method' | 'roundPuttId' | 'plumbDeg'>;
 
 /** Solves a survey and stores it as this read. Stores nothing, and gives null, where no putt drops. */
 export function readSolved(
   facts: ReadFacts,
-  { samples, lengthM, doubt }: Survey,
+  survey: Survey,
   stimpFt: number,
 ): AppThunk<Read | null> {
   return (dispatch, getState) => {
+    // Solving what storage will give back makes a reopened read show just what it first showed.
+    const isStored = survey.samples === getState().samples[facts.id];
+    const samples = isStored ? survey.samples : roundedAsStored(survey.samples);
+    const { lengthM, doubt } = survey;
     const solved = solve(samples, lengthM, doubt, stimpFt);
     if (!solved) return null;
     const { aimOffsetCm, aimRangeCm, breakCm, breakDir, playsAsM } = solved.solution;
@@ -91,8 +83,7 @@ export function readComputed(survey: Survey, method: ReadMethod): AppThunk<Read 
       roundPuttId: null,
       plumbDeg: null,
     };
-    const compacted = { ...survey, samples: survey.samples.map(compact) };
-    const read = dispatch(readSolved(facts, compacted, getState().settings.currentStimpFt));
+    const read = dispatch(readSolved(facts, survey, getState().settings.currentStimpFt));
     if (read) dispatch(freeReadSpent());
     return read;
   };

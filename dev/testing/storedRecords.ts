@@ -9,7 +9,7 @@ export const ROUND = CARD.round;
 
 export const SAMPLES = [
   { s: 0, x: 0, y: 0, z: 0, gradeXPct: 2, gradeYPct: -0.5 },
-  { s: 3, x: 0.4, y: 2.9, z: -0.0065, gradeXPct: 2.125, gradeYPct: -0.75 },
+  { s: 3, x: 0.4, y: 2.9, z: -0.007, gradeXPct: 2.125, gradeYPct: -0.75 },
 ];
 
 export const READ = {

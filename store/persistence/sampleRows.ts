@@ -5,8 +5,8 @@
 import { z } from 'zod';
 import type { SlopeSample } from '@/types/read';
 
-/** A tenth of a millimetre, or 0.0001% of grade: far finer than any survey. */
-const STEPS_PER_UNIT = 10_000;
+/** A millimetre, or 0.001% of grade: finer than any survey. */
+const STEPS_PER_UNIT = 1000;
 
 export const sampleRowsSchema = z.array(z.array(z.number()).length(6));
 export type SampleRows = z.infer<typeof sampleRowsSchema>;
@@ -21,4 +21,8 @@ export function toRows(samples: SlopeSample[]): SampleRows {
 
 export function fromRows(rows: SampleRows): SlopeSample[] {
   return rows.map(([s, x, y, z, gradeXPct, gradeYPct]) => ({ s, x, y, z, gradeXPct, gradeYPct }));
+}
+
+export function roundedAsStored(samples: SlopeSample[]): SlopeSample[] {
+  return fromRows(toRows(samples));
 }

@@ -117,9 +117,9 @@ describe('a read’s samples', () => {
     expect(store.getState().samples.read).toEqual(SAMPLES);
   });
 
-  test('are replaced when the read is refined, and kept to a tenth of a millimetre', async () => {
+  test('are replaced when the read is refined, and kept to a millimetre', async () => {
     await tap(store, samplesSaved({ readId: 'read', samples: [{ ...SAMPLES[0], z: 1 / 3 }] }));
-    expect(storage.values.get('samples.read')).toBe('[[0,0,0,0.3333,2,-0.5]]');
+    expect(storage.values.get('samples.read')).toBe('[[0,0,0,0.333,2,-0.5]]');
   });
 
   test('are removed with the read', async () => {
