@@ -18,6 +18,11 @@ export class FakeSharing implements Sharing {
 
   shareText = async (file: TextFile): Promise<void> => this.record(file);
 
+  removeCopies = async (): Promise<void> => {
+    this.shared.length = 0;
+    this.listeners.forEach((listener) => listener());
+  };
+
   setFailing(isFailing: boolean): void {
     this.isFailing = isFailing;
   }

@@ -1,18 +1,31 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '@/types/sharing';
 
-/** The files are left for the system to clear: the receiving app may read one after the sheet closes. */
+/** A shared file stays here, because the receiving app may read it after the sheet has closed. */
+const folder = new Directory(Paths.cache, 'shared');
+
+function fileToShare(name: string): File {
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
 export const sharing: Sharing = {
   async shareView(view) {
-    const uri = await captureRef(view, { format: 'png', result: 'tmpfile' });
-    await shareAsync(uri, { mimeType: 'image/png' });
+    const png = await captureRef(view, { format: 'png', result: 'base64' });
+    const file = fileToShare('borrowline.png');
+    file.write(png, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png' });
   },
 
   async shareText({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
+    const file = fileToShare(name);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async removeCopies() {
+    if (folder.exists) folder.delete();
   },
 };

@@ -17,4 +17,6 @@ export interface Sharing {
   shareView(view: RefObject<View | null>): Promise<void>;
   /** Shares text as a UTF-8 file. */
   shareText(file: TextFile): Promise<void>;
+  /** Removes the app's own copies of what it has shared. */
+  removeCopies(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useServices } from '@/components/app/services';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/toast';
@@ -7,12 +8,18 @@ import { erasureRequested } from '@/store/persistence/thunks';
 
 export function DeleteAllData(): ReactNode {
   const dispatch = useAppDispatch();
+  const { sharing } = useServices();
   const [isAsking, setIsAsking] = useState(false);
 
   async function erase(): Promise<void> {
     setIsAsking(false);
-    if (await dispatch(erasureRequested())) showToast('success', 'All data deleted');
-    else showToast('error', 'Not everything is deleted yet. Borrowline keeps trying.');
+    try {
+      const [isErased] = await Promise.all([dispatch(erasureRequested()), sharing.removeCopies()]);
+      if (isErased) showToast('success', 'All data deleted');
+      else showToast('error', 'Not everything is deleted yet. Borrowline keeps trying.');
+    } catch {
+      showToast('error', 'Couldn’t delete the files that you shared. Delete all data again.');
+    }
   }
 
   return (

@@ -75,6 +75,14 @@ test('Delete all data leaves only the entitlement', async () => {
   expect(await standIns.storage.getAllKeys()).toEqual(['entitlement']);
 });
 
+test('Delete all data removes the exported file', async () => {
+  const { standIns } = await openSettings({ stored: ONE_ROUND });
+  await press(/Export putts/);
+  await press('Delete all data');
+  await press('Delete everything');
+  expect(standIns.sharing.shared).toEqual([]);
+});
+
 test('after Delete all data, the intro leads to Home', async () => {
   await openSettings({ isPaid: true });
   for (const button of ['Delete all data', 'Delete everything', 'Skip', 'Continue', 'Go to Home']) {
