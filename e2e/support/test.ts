@@ -1,7 +1,25 @@
 import { test as base, expect } from '@playwright/test';
 
+/** The bundle, its assets and the dev server's own sockets. */
+const PREVIEW_PATHS = /^\/(.*\.bundle$|assets\/|hot$|message$)/;
+
+/** Gives a list that grows with each request for anything but the preview itself. */
+function watchNetwork(page, baseURL) {
+  const requested = [];
+  function note(url, isPageLoad) {
+    const { host, pathname } = new URL(url);
+    const isPreview =
+      host === new URL(baseURL).host && (isPageLoad || PREVIEW_PATHS.test(pathname));
+    if (!isPreview) requested.push(url);
+  }
+  page.on('request', (request) => note(request.url(), request.isNavigationRequest()));
+  page.on('websocket', (socket) => note(socket.url(), false));
+  return requested;
+}
+
 /**
- * `app` is the phone's screen and `panel` the dev panel. Any uncaught error fails the journey.
+ * `app` is the phone's screen and `panel` the dev panel. Any uncaught error fails the journey, and
+ * so does any network request beyond loading the preview.
  * A journey starts past the intro on the free plan, unless `test.use` sets one of the options.
  */
 export const test = base.extend({
@@ -22,12 +40,14 @@ export const test = base.extend({
     }));
     await provide({ cookies: [], origins: [{ origin: baseURL, localStorage }] });
   },
-  app: async ({ page }, provide) => {
+  app: async ({ page, baseURL }, provide) => {
+    const requested = watchNetwork(page, baseURL);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error));
     await page.goto('/');
     await provide(page.getByTestId('phone'));
-    expect(errors).toEqual([]);
+    expect(errors, 'uncaught errors').toEqual([]);
+    expect(requested, 'network requests').toEqual([]);
   },
   panel: async ({ page }, provide) => provide(page.getByTestId('dev-panel')),
 });
