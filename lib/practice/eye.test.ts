@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Random } from '@/dev/simulator/random';
 import { guessesOf } from '@/dev/testing/smallSeason';
 import { canJudge, eyeOf, judgedGuesses } from './eye';
 
@@ -20,10 +21,19 @@ test('a way of breaking that was never guessed at has no figure', () => {
 test.each([
   ['improving', [50, 50, 90, 90, 90]],
   ['steady', [80, 80, 82, 82, 82]],
+  ['steady', [95, 55, 60, 85, 50]],
   ['slipping', [90, 90, 60, 60, 60]],
   ['slipping', [90, 90, 150, 150, 150]],
 ])('the eye is %s when it sees %j', (progress, guessesCm) => {
   expect(eyeOf(seeing(...guessesCm)).progress).toBe(progress);
+});
+
+test('an eye that never changes is seldom said to', () => {
+  const random = new Random(1);
+  const twentyGuesses = () => seeing(...Array.from({ length: 20 }, () => 70 + random.normal(25)));
+  const eyes = Array.from({ length: 500 }, () => eyeOf(twentyGuesses()));
+  // One in twenty each way would be 50.
+  expect(eyes.filter(({ progress }) => progress !== 'steady').length).toBeLessThan(75);
 });
 
 test.each([

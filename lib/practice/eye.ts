@@ -3,7 +3,7 @@
  * break, 0.5 is half of it, and below 0 is the wrong side of the cup. Medians keep one wild guess
  * from speaking for the rest.
  */
-import { median } from 'simple-statistics';
+import { median, wilcoxonRankSum } from 'simple-statistics';
 import { CUP_RADIUS_M } from '@/lib/constants';
 import { halvesOf } from '@/lib/stats/lists';
 import type { Guess } from '@/types/practice';
@@ -18,6 +18,9 @@ const WIDEST_RANGE_SHARE = 0.5;
 
 /** A smaller change of error, as a share of the break, is called steady. */
 const LEAST_CHANGE = 0.05;
+
+/** An unchanged eye's rank sum strays this many deviations each way about one time in twenty. */
+const CHANGE_DEVIATIONS = 1.645;
 
 export interface BreakSeen {
   guessCount: number;
@@ -59,29 +62,37 @@ function breakSeenIn(guesses: Guess[]): BreakSeen {
   return { guessCount: guesses.length, share };
 }
 
-function accuracyOf(guesses: Guess[]): Accuracy {
-  const errorShare = median(guesses.map((guess) => Math.abs(1 - seenShare(guess))));
-  return { guessCount: guesses.length, errorShare };
+function accuracyOf(errorShares: number[]): Accuracy {
+  return { guessCount: errorShares.length, errorShare: median(errorShares) };
 }
 
-function progressOf(earlier: Accuracy, later: Accuracy): Eye['progress'] {
-  const change = later.errorShare - earlier.errorShare;
-  if (Math.abs(change) < LEAST_CHANGE) return 'steady';
-  return change < 0 ? 'improving' : 'slipping';
+/** Wilcoxon's rank-sum test: by how many standard deviations `later` outranks `earlier`. */
+function rankDeviations(earlier: number[], later: number[]): number {
+  const count = earlier.length + later.length;
+  const expectedSum = (later.length * (count + 1)) / 2;
+  const deviation = Math.sqrt((earlier.length * later.length * (count + 1)) / 12);
+  return (wilcoxonRankSum(later, earlier) - expectedSum) / deviation;
+}
+
+/** A change is named only where it is large enough to matter, and chance is unlikely to explain it. */
+function progressOf(earlierErrors: number[], laterErrors: number[]): Eye['progress'] {
+  const change = median(laterErrors) - median(earlierErrors);
+  const deviations = rankDeviations(earlierErrors, laterErrors);
+  if (change <= -LEAST_CHANGE && deviations < -CHANGE_DEVIATIONS) return 'improving';
+  if (change >= LEAST_CHANGE && deviations > CHANGE_DEVIATIONS) return 'slipping';
+  return 'steady';
 }
 
 /** Takes what `judgedGuesses` gives. Null until there are enough. */
 export function eyeOf(judged: Guess[]): Eye | null {
   if (judged.length < LEAST_GUESSES) return null;
-  const halves = halvesOf(judged);
-  const earlier = accuracyOf(halves.earlier);
-  const later = accuracyOf(halves.later);
+  const errorShares = halvesOf(judged.map((guess) => Math.abs(1 - seenShare(guess))));
   return {
     // A putt that breaks from left to right is aimed left of the cup.
     leftToRight: breakSeenIn(judged.filter(({ aimOffsetCm }) => aimOffsetCm < 0)),
     rightToLeft: breakSeenIn(judged.filter(({ aimOffsetCm }) => aimOffsetCm > 0)),
-    earlier,
-    later,
-    progress: progressOf(earlier, later),
+    earlier: accuracyOf(errorShares.earlier),
+    later: accuracyOf(errorShares.later),
+    progress: progressOf(errorShares.earlier, errorShares.later),
   };
 }

@@ -11,7 +11,7 @@ const MISSES: Miss[] = ['short', 'long', 'left', 'right'];
 
 export const PROGRESS_LABELS: Record<Eye['progress'], string> = {
   improving: 'Your eye is improving',
-  steady: 'Your eye is steady',
+  steady: 'No clear change in your eye',
   slipping: 'Your eye is slipping',
 };
 
