@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import type { Baseline } from '@/lib/rounds/expectedPutts';
+import { HOLE_COUNT } from '@/lib/rounds/holes';
 import { formatStrokesGained, strokesGainedTone } from '@/lib/rounds/strokesGained';
 import { counted } from '@/lib/rounds/words';
 import type { SeasonStats } from '@/lib/stats/seasonStats';
@@ -18,9 +19,16 @@ interface Props {
   children: ReactNode;
 }
 
+/** Says when the figures are scaled up, or nine holes would seem to disagree with their own recap. */
+function describePlay({ trend, holeCount }: SeasonStats): string {
+  const rounds = counted(trend.length, 'round');
+  if (holeCount === trend.length * HOLE_COUNT) return rounds;
+  return `${rounds}\n${counted(holeCount, 'hole')}, scaled to ${HOLE_COUNT} a round`;
+}
+
 export function Headline({ stats, baseline, children }: Props): ReactNode {
   const figure = formatStrokesGained(stats.sgPerRound);
-  const caption = `${BASELINE_WORDS[baseline].against}, over ${counted(stats.trend.length, 'round')}`;
+  const caption = `${BASELINE_WORDS[baseline].against}, over ${describePlay(stats)}`;
   return (
     <>
       <Card kind="hero" style={styles.card}>

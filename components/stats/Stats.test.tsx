@@ -22,7 +22,8 @@ const TRIES = [
   outcome,
 }));
 
-const TOUR_HEADLINE = 'Strokes gained a round, −5.55, against a tour player, over 3 rounds';
+const TOUR_HEADLINE =
+  'Strokes gained a round, −5.55, against a tour player, over 3 rounds\n10 holes, scaled to 18 a round';
 
 function openStats(stored = asStored(...SMALL_SEASON)) {
   return renderApp({ url: '/stats', isPaid: true, stored });
@@ -149,7 +150,7 @@ describe('out of sight', () => {
     await press('Home', 'tab');
     await finishAnotherRound(store);
     await press('Stats', 'tab');
-    expect(screen.getByLabelText(/over 4 rounds$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/over 4 rounds/)).toBeOnTheScreen();
   });
 });
 

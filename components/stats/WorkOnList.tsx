@@ -20,9 +20,18 @@ export function WorkOnList({ workOn }: { workOn: WorkOn }): ReactNode {
       </Card>
     );
   }
-  return workOn.weaknesses.map((weakness, index) => (
-    <WeaknessCard key={index} weakness={weakness} rank={index + 1} />
-  ));
+  return (
+    <>
+      {workOn.weaknesses.map((weakness, index) => (
+        <WeaknessCard key={index} weakness={weakness} rank={index + 1} />
+      ))}
+      {workOn.weaknesses.length > 1 && (
+        <Text variant="hint" tone="secondary" centred>
+          Ranked by strokes lost on each putt.
+        </Text>
+      )}
+    </>
+  );
 }
 
 function WeaknessCard({ weakness, rank }: { weakness: Weakness; rank: number }): ReactNode {

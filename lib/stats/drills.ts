@@ -8,7 +8,7 @@ const DISTANCE_DRILLS = [
   'Stand two tees just wider than your putter, a putter-length from the cup. Swing between them until you hole 20 in a row.',
   'Ring a cup with six balls, two putter-lengths out. Go round, with your full routine, until you hole five of the six.',
   'Putt ten balls from three paces, each from a new side. Hole four, and leave none short.',
-  'Lay a club two grip-lengths behind the cup. From five, six and eight paces, get nine in a row to the cup without touching it.',
+  'Lay a club two grip-lengths behind the cup. From five, six and eight paces, roll nine in a row that reach the cup but not the club.',
   'Lag three balls each from 10, 15 and 20 paces. Start again when one stops over a putter-length away.',
 ];
 

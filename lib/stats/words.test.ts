@@ -20,8 +20,8 @@ test('a weakness says how its putts miss', () => {
   );
 });
 
-test('a weakest band that gains is not said to cost', () => {
+test('a band that gains is only called the lowest of those judged', () => {
   expect(describeWeakness({ sgPerRound: 0.25, misses: SHORT_AND_LOW })).toContain(
-    'still gains 0.25',
+    'Still gains 0.25 strokes a round, the lowest rate of any distance or slope with 5 putts.',
   );
 });

@@ -16,7 +16,7 @@ import {
   type MissPattern,
 } from './missPattern';
 import { averagePerRound, type TrendPoint } from './trend';
-import type { Weakness } from './workOn';
+import { LEAST_BAND_PUTTS, type Weakness } from './workOn';
 
 /** With fewer rounds, a half of them is a single round and no average. */
 const LEAST_ROUNDS_TO_COMPARE = 4;
@@ -56,7 +56,10 @@ export function weaknessTitle(band: Band, units: Units): string {
 
 export function describeWeakness({ sgPerRound, misses }: Weakness): string {
   const strokes = `${Math.abs(sgPerRound).toFixed(2)} strokes a round`;
-  const cost = sgPerRound < 0 ? `Costs ${strokes}.` : `Your weakest band still gains ${strokes}.`;
+  const cost =
+    sgPerRound < 0
+      ? `Costs ${strokes}.`
+      : `Still gains ${strokes}, the lowest rate of any distance or slope with ${LEAST_BAND_PUTTS} putts.`;
   const habits = [PACE_MISSES, LINE_MISSES]
     .map((pair) => habitOf(misses, pair))
     .filter((kind) => kind !== null)
