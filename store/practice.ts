@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sureBreakOf } from '@/lib/putt/sureBreak';
 import type { Guess, PracticeTry } from '@/types/practice';
 import type { Read } from '@/types/read';
 import { guesses, tries } from './collections';
@@ -15,13 +16,21 @@ export function selectGuess(state: AppState, readId: string): Guess | undefined 
   return state.guesses.findLast((guess) => guess.readId === readId);
 }
 
+/** Tries and guesses copy their read's figures, to outlive it. */
+function copiedToTry(read: Read): Pick<PracticeTry, 'readId' | 'lengthM' | 'breakDir'> {
+  return { readId: read.id, lengthM: read.lengthM, breakDir: sureBreakOf(read) };
+}
+
+function copiedToGuess(read: Read): Pick<Guess, 'readId' | 'aimOffsetCm' | 'aimRangeCm'> {
+  return { readId: read.id, aimOffsetCm: read.aimOffsetCm, aimRangeCm: read.aimRangeCm };
+}
+
 /** Gives the read's tries as they now stand, as does `tryUndone`. */
 export function tryLogged(read: Read, outcome: PracticeTry['outcome']): AppThunk<PracticeTry[]> {
   return (dispatch, getState, { newId, now }) => {
-    const { id: readId, lengthM, breakDir } = read;
     const createdAt = now().toISOString();
-    dispatch(tries.saved([{ id: newId(), createdAt, readId, lengthM, breakDir, outcome }]));
-    return selectTries(getState(), readId);
+    dispatch(tries.saved([{ id: newId(), createdAt, outcome, ...copiedToTry(read) }]));
+    return selectTries(getState(), read.id);
   };
 }
 
@@ -37,23 +46,19 @@ export function tryUndone(readId: string): AppThunk<PracticeTry[]> {
 export function guessMade(read: Read, guessOffsetCm: number): AppThunk {
   return (dispatch, getState, { newId, now }) => {
     if (selectGuess(getState(), read.id)) return;
-    const { id: readId, aimOffsetCm, aimRangeCm } = read;
     const createdAt = now().toISOString();
-    const guess = { id: newId(), createdAt, readId, guessOffsetCm, aimOffsetCm, aimRangeCm };
-    dispatch(guesses.saved([guess]));
+    dispatch(guesses.saved([{ id: newId(), createdAt, guessOffsetCm, ...copiedToGuess(read) }]));
   };
 }
 
-/** Tries and guesses copy their read's figures, to outlive it. This keeps them true to a correction. */
+/** Keeps a read's tries and guess true to a correction of its speed or length. */
 export function practiceCorrected(read: Read): AppThunk {
   return (dispatch, getState) => {
-    const { lengthM, breakDir, aimOffsetCm, aimRangeCm } = read;
     const guess = selectGuess(getState(), read.id);
-    if (guess) dispatch(guesses.saved([{ ...guess, aimOffsetCm, aimRangeCm }]));
+    if (guess) dispatch(guesses.saved([{ ...guess, ...copiedToGuess(read) }]));
     const corrected = selectTries(getState(), read.id).map((each) => ({
       ...each,
-      lengthM,
-      breakDir,
+      ...copiedToTry(read),
     }));
     if (corrected.length > 0) dispatch(tries.saved(corrected));
   };

@@ -8,7 +8,8 @@ export const practiceTrySchema = z.object({
   createdAt: z.iso.datetime(),
   readId: z.string(),
   lengthM: z.number().positive(),
-  breakDir: breakDirectionSchema,
+  /** Null where the read was too close to call. */
+  breakDir: breakDirectionSchema.nullable(),
   outcome: puttOutcomeSchema.exclude(['given']),
 });
 export type PracticeTry = z.infer<typeof practiceTrySchema>;

@@ -27,7 +27,7 @@ export function MissChart({ subject, pattern }: Props): ReactNode {
         title={`${subject} missed for line`}
         pattern={pattern}
         pair={LINE_MISSES}
-        emptyMessage="When a putt that you read misses left or right, its break tells low side from high."
+        emptyMessage="A left or right miss shows here as low side or high side, where a read found a clear break."
       />
     </>
   );
