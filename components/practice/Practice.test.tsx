@@ -1,50 +1,48 @@
-import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { openResult } from '@/dev/testing/openResult';
 import { pass, press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
 import { asStored, newCard } from '@/dev/testing/scorecards';
-import { surveySurface } from '@/lib/putt/surveySurface';
-import { readComputed } from '@/store/reads';
 
 const GUESS_FIRST = { settings: { guessFirst: true } };
 const READ = /^Aim \d+ centimetres/;
-
-/** Opens the Result of a 3 m putt across a plane. At 2% it is aimed 28.6 cm right. */
-async function readPutt(stored = {}, sideGradePct = 2) {
-  const app = await renderApp({
-    stored,
-    prepare: ({ simulator }) => simulator.change({ camera: 'denied' }),
-  });
-  const survey = surveySurface((x) => (sideGradePct / 100) * x, 3);
-  const read = await act(async () => app.store.dispatch(readComputed(survey, 'level')));
-  await act(async () => router.push(`/result/${read.id}`));
-  return { ...app, read };
-}
 
 async function pressEach(...names) {
   for (const name of names) await press(name);
 }
 
-const guessFourCmRight = () => pressEach('Move aim right', 'Move aim right', 'Reveal');
+async function guessFourCmRight() {
+  await pressEach('Move aim right', 'Move aim right', 'Reveal');
+  await pass(1);
+}
 
 describe('tries', () => {
   test('each tap adds to the tally', async () => {
-    await readPutt();
+    await openResult();
     await pressEach('Made', 'Missed short', 'Missed left', 'Missed short');
     expect(screen.getByText('Made 1 of 4')).toBeOnTheScreen();
     expect(screen.getByText('Missed 2 short, 1 left')).toBeOnTheScreen();
   });
 
   test('undo takes back the last one', async () => {
-    const { store } = await readPutt();
+    const { store } = await openResult();
     await pressEach('Made', 'Missed long', 'Undo the last try');
     expect(store.getState().tries).toMatchObject([
       { outcome: 'made', lengthM: 3, breakDir: 'left' },
     ]);
   });
 
+  test('a miss has no low side where the read is too close to call', async () => {
+    const { store } = await openResult({ sideGradePct: 0.1 });
+    await press('Missed left');
+    expect(store.getState()).toMatchObject({
+      reads: [{ breakDir: 'left' }],
+      tries: [{ breakDir: null }],
+    });
+  });
+
   test('they are not offered in a round', async () => {
-    await readPutt(asStored(newCard()));
+    await openResult({ stored: asStored(newCard()) });
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
     expect(screen.queryByText('Practise this putt')).toBeNull();
   });
@@ -54,7 +52,7 @@ describe('Guess first', () => {
   test('while guessing, two opposite putts look, sound and feel the same', async () => {
     async function guessingAt(sideGradePct) {
       AccessibilityInfo.announceForAccessibility.mockClear();
-      const { standIns } = await readPutt(GUESS_FIRST, sideGradePct);
+      const { standIns } = await openResult({ stored: GUESS_FIRST, sideGradePct });
       await pass(10);
       const drawn = screen.root
         .findAll(({ type }) => type === 'Text' || String(type).startsWith('RNSVG'))
@@ -77,14 +75,14 @@ describe('Guess first', () => {
   });
 
   test('the read is then shown beside the guess', async () => {
-    await readPutt(GUESS_FIRST);
+    await openResult({ stored: GUESS_FIRST });
     await guessFourCmRight();
     expect(screen.getByText('29 cm right')).toBeOnTheScreen();
     expect(screen.getByText('You saw 14% of the break.')).toBeOnTheScreen();
   });
 
   test('the guess is stored with the read’s aim', async () => {
-    const { store } = await readPutt(GUESS_FIRST);
+    const { store } = await openResult({ stored: GUESS_FIRST });
     await guessFourCmRight();
     expect(store.getState().guesses).toMatchObject([
       { guessOffsetCm: 4, aimOffsetCm: expect.closeTo(28.6, 0) },
@@ -92,7 +90,7 @@ describe('Guess first', () => {
   });
 
   test('a corrected read judges the guess afresh', async () => {
-    const { store } = await readPutt(GUESS_FIRST);
+    const { store } = await openResult({ stored: GUESS_FIRST });
     await guessFourCmRight();
     await press('Re-simulate faster');
     const { guesses, reads } = store.getState();
@@ -100,22 +98,28 @@ describe('Guess first', () => {
   });
 
   test('Skip shows the read and stores no guess', async () => {
-    const { store } = await readPutt(GUESS_FIRST);
+    const { store } = await openResult({ stored: GUESS_FIRST });
     await press('Skip');
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
     expect(store.getState().guesses).toEqual([]);
   });
 
+  test('a double tap on Skip does not discard the read', async () => {
+    const { store } = await openResult({ stored: GUESS_FIRST });
+    await pressEach('Skip', 'Discard');
+    expect(store.getState().reads).toHaveLength(1);
+  });
+
   test('switching it on does not hide a read that has been seen', async () => {
-    await readPutt();
+    await openResult();
     await press('Guess first', 'switch');
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
   });
 
   test('a read that is opened again is not guessed at', async () => {
-    const { standIns, read } = await readPutt(GUESS_FIRST);
+    const { standIns, store } = await openResult({ stored: GUESS_FIRST });
     await press('Skip');
-    await relaunchApp(standIns, `/result/${read.id}`);
+    await relaunchApp(standIns, `/result/${store.getState().reads[0].id}`);
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
   });
 
@@ -126,11 +130,18 @@ describe('Guess first', () => {
     expect(store.getState().guesses).toEqual([]);
   });
 
-  test('a demo putt that has been seen is not guessed at', async () => {
+  test('the next demo putt is hidden until it is guessed at', async () => {
     await renderApp({ url: '/demo' });
     await press('Guess first', 'switch');
     await press('Next putt');
     expect(screen.queryByLabelText(READ)).toBeNull();
+  });
+
+  test('a demo putt that has been seen is not guessed at', async () => {
+    await renderApp({ url: '/demo' });
+    await press('Guess first', 'switch');
+    await press('Next putt');
+    await pass(1);
     await press('Sidehill', 'radio');
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import { LiveOrMap } from '@/components/overlay/LiveOrMap';
 import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { GuessView } from '@/components/practice/GuessView';
 import { PracticeTries } from '@/components/practice/PracticeTries';
+import { RevealGuard } from '@/components/practice/RevealGuard';
 import { useReadGuess } from '@/components/practice/useReadGuess';
 import { useTriesFitFooter } from '@/components/practice/useTriesFitFooter';
 import { ReadPuttPad } from '@/components/round/ReadPuttPad';
@@ -38,9 +39,6 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   const triesFitFooter = useTriesFitFooter();
   const { isGuessing, guessOffsetCm, reveal } = useReadGuess(read, isFresh);
   if (!solved) return <LoadingRead readId={read.id} />;
-  if (isGuessing) {
-    return <GuessView lengthM={read.lengthM} stimpFt={read.stimpFt} onReveal={reveal} />;
-  }
 
   function resimulate(survey: Survey, stimpFt: number): void {
     if (!dispatch(readSolved(read, survey, stimpFt)))
@@ -59,19 +57,27 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   }
 
   return (
-    <LiveOrMap
-      readId={read.id}
-      // A guess is marked on the map, beside the read's own line.
-      prefersLive={isFresh && guessOffsetCm === null}
-      {...solved}
-      onStimpChange={(stimpFt) => resimulate(solved.survey, stimpFt)}
-      onLengthChange={(lengthM) => resimulate(changeLength(solved.survey, lengthM), read.stimpFt)}
-      footer={chooseFooter()}
-      guessOffsetCm={guessOffsetCm}
-    >
-      {!triesFitFooter && <PracticeTries read={read} />}
-      <GuessFirstSwitch />
-    </LiveOrMap>
+    <RevealGuard isGuessing={isGuessing}>
+      {isGuessing ? (
+        <GuessView lengthM={read.lengthM} stimpFt={read.stimpFt} onReveal={reveal} />
+      ) : (
+        <LiveOrMap
+          readId={read.id}
+          // A guess is marked on the map, beside the read's own line.
+          prefersLive={isFresh && guessOffsetCm === null}
+          {...solved}
+          onStimpChange={(stimpFt) => resimulate(solved.survey, stimpFt)}
+          onLengthChange={(lengthM) =>
+            resimulate(changeLength(solved.survey, lengthM), read.stimpFt)
+          }
+          footer={chooseFooter()}
+          guessOffsetCm={guessOffsetCm}
+        >
+          {!triesFitFooter && <PracticeTries read={read} />}
+          <GuessFirstSwitch />
+        </LiveOrMap>
+      )}
+    </RevealGuard>
   );
 }
 
