@@ -81,6 +81,14 @@ describe('Guess first', () => {
     expect(screen.getByText('You saw 14% of the break.')).toBeOnTheScreen();
   });
 
+  test('a screen reader hears the verdict with the read', async () => {
+    await openResult({ stored: GUESS_FIRST });
+    await guessFourCmRight();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^You saw 14% of the break\. Aim 29 centimetres right/),
+    );
+  });
+
   test('the guess is stored with the read’s aim', async () => {
     const { store } = await openResult({ stored: GUESS_FIRST });
     await guessFourCmRight();

@@ -22,17 +22,19 @@ interface Props {
   solution: PuttSolution;
   /** One line in place of the tiles, which leaves more of the live view clear. */
   isBrief?: boolean;
+  /** Said in the same breath as the read, since one announcement cuts another short. */
+  announcedFirst?: string;
 }
 
 /** The aim as the one large figure, over the rest of the read. A screen reader hears one sentence. */
-export function ReadFigures({ solution, isBrief }: Props): ReactNode {
+export function ReadFigures({ solution, isBrief, announcedFirst }: Props): ReactNode {
   const units = useUnits();
   const sentence = readSentence(solution, units);
   const warning = overrunWarning(solution, units);
   const isDoubtful = isTooCloseToCall(solution);
   const { breakCm, breakDir, lengthM, playsAsM, riseM } = solution;
   const breakInOtherUnits = formatOffset(breakCm, units === 'm' ? 'ft' : 'm');
-  useAnnouncement(sentence);
+  useAnnouncement(announcedFirst ? `${announcedFirst} ${sentence}` : sentence);
 
   return (
     <View accessible aria-label={sentence} style={styles.figures}>

@@ -3,6 +3,7 @@ import { GuessVerdict } from '@/components/practice/GuessVerdict';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { rollGuess } from '@/lib/practice/rollGuess';
+import { describeBreakSeen } from '@/lib/practice/words';
 import type { SolvedPutt } from '@/types/read';
 import { Adjustments, type AdjustmentProps } from './Adjustments';
 import { GreenMap } from './GreenMap';
@@ -35,10 +36,13 @@ export function ResultView({
     <Screen frame="header" footer={footer}>
       {header}
       <GreenMap survey={survey} solution={solution} secondLine={guess} />
-      <Card kind="hero">
-        <ReadFigures solution={solution} />
-      </Card>
       {guess && <GuessVerdict guess={guess} solution={solution} />}
+      <Card kind="hero">
+        <ReadFigures
+          solution={solution}
+          announcedFirst={guess && describeBreakSeen(guess.aimOffsetCm, solution)}
+        />
+      </Card>
       <Adjustments solution={solution} {...changes} />
       {children}
     </Screen>

@@ -26,12 +26,13 @@ export function describeEye({ earlier, later }: Eye): string {
 
 export function describeBreakSeen(guessOffsetCm: number, solution: PuttSolution): string {
   const { aimOffsetCm, aimRangeCm } = solution;
-  if (!canJudge(solution)) {
-    const isInRange = Math.abs(guessOffsetCm - aimOffsetCm) <= aimRangeCm;
-    return `That is ${isInRange ? 'inside' : 'outside'} the read’s range.`;
-  }
+  const isInRange = Math.abs(guessOffsetCm - aimOffsetCm) <= aimRangeCm;
+  if (!canJudge(solution))
+    return `Your aim is ${isInRange ? 'inside' : 'outside'} the read’s range.`;
   const share = seenShare({ guessOffsetCm, aimOffsetCm });
-  return share < 0 ? 'It breaks the other way.' : `You saw ${formatShare(share)} of the break.`;
+  if (share < 0) return 'It breaks the other way.';
+  if (share > 1 && !isInRange) return `You played ${formatShare(share - 1)} too much break.`;
+  return `You saw ${formatShare(share)} of the break.`;
 }
 
 export function describeFinish(guess: RolledGuess, lengthM: number, units: Units): string {
