@@ -63,3 +63,13 @@ export function practiceCorrected(read: Read): AppThunk {
     if (corrected.length > 0) dispatch(tries.saved(corrected));
   };
 }
+
+/** A read that the golfer rejects must not go on judging their guess and their misses. */
+export function practiceDiscarded(readId: string): AppThunk {
+  return (dispatch, getState) => {
+    const guess = selectGuess(getState(), readId);
+    if (guess) dispatch(guesses.removed([guess.id]));
+    const tryIds = selectTries(getState(), readId).map(({ id }) => id);
+    if (tryIds.length > 0) dispatch(tries.removed(tryIds));
+  };
+}

@@ -154,3 +154,29 @@ describe('Guess first', () => {
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
   });
 });
+
+describe('Discard', () => {
+  test('takes the guess with the read', async () => {
+    const { store } = await openResult({ stored: GUESS_FIRST });
+    await guessFourCmRight();
+    await press('Discard');
+    expect(store.getState().guesses).toEqual([]);
+  });
+
+  test('asks first once there are tries', async () => {
+    const { store } = await openResult();
+    await pressEach('Made', 'Discard');
+    expect(store.getState()).toMatchObject({
+      reads: [{ lengthM: 3 }],
+      tries: [{ outcome: 'made' }],
+    });
+  });
+
+  test('takes the tries with the read, once confirmed', async () => {
+    const { store } = await openResult();
+    await pressEach('Made', 'Discard');
+    await pass(1);
+    await press('Discard read and tries');
+    expect(store.getState()).toMatchObject({ reads: [], tries: [] });
+  });
+});

@@ -4,22 +4,41 @@ import { StyleSheet } from 'react-native';
 import { DeleteReadSheet } from '@/components/history/DeleteReadSheet';
 import { Button } from '@/components/ui/Button';
 import { GROW, Row } from '@/components/ui/Row';
+import { ConfirmSheet } from '@/components/ui/Sheet';
 import { reads } from '@/store/collections';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { practiceDiscarded, selectTries } from '@/store/practice';
 
 /** The read is already stored, so Save only goes Home. */
 export function FreshReadActions({ readId }: { readId: string }): ReactNode {
   const dispatch = useAppDispatch();
+  const hasTries = useAppSelector((state) => selectTries(state, readId).length > 0);
+  const [isAsking, setIsAsking] = useState(false);
 
   function discard(): void {
     router.dismissTo('/');
     dispatch(reads.removed([readId]));
+    dispatch(practiceDiscarded(readId));
   }
 
   return (
     <Row>
-      <Button kind="quiet" label="Discard" onPress={discard} style={GROW} />
+      <Button
+        kind="quiet"
+        label="Discard"
+        onPress={hasTries ? () => setIsAsking(true) : discard}
+        style={GROW}
+      />
       <Button label="Save" onPress={() => router.dismissTo('/')} style={styles.main} />
+      {isAsking && (
+        <ConfirmSheet
+          title="Discard this read?"
+          message="Your tries at it go too, and won’t count in Stats."
+          confirmLabel="Discard read and tries"
+          onConfirm={discard}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
     </Row>
   );
 }
