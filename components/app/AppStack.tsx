@@ -27,6 +27,8 @@ export function AppStack(): ReactNode {
             ? { animation: 'slide_from_bottom', headerShown: false }
             : { animation: 'slide_from_right' }),
           ...(isMotionReduced && { animation: 'none' }),
+          // From iOS 26 a swipe anywhere would go back, even one that drags an aim to the right.
+          fullScreenGestureEnabled: false,
           headerBackButtonDisplayMode: 'minimal',
           headerShadowVisible: false,
           headerTintColor: palette.accent,
