@@ -11,7 +11,7 @@ import {
 } from './stimp';
 
 const SHORTEST_ROLL_FT = 8;
-export const LONGEST_ROLL_FT = 15;
+const LONGEST_ROLL_FT = 15;
 /** Distances are shown to a tenth of a foot, and one that is shown as a limit is within it. */
 const ROUNDING_FT = 0.05;
 

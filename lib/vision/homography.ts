@@ -25,7 +25,7 @@ const AGREEMENT_PX = 2;
 /** A faint pull toward a plain shift, for pairs that cover only a strip of the picture. */
 const SHIFT_ONLY_WEIGHT = 1e-4;
 
-export function shiftBy({ x, y }: Point): Homography {
+function shiftBy({ x, y }: Point): Homography {
   return [1, 0, 0, 0, 1, 0, x, y, 1];
 }
 

@@ -23,7 +23,7 @@ export interface Disc extends Ellipse {
 export type Shade = 'lighter' | 'darker';
 
 const ROUGH_SPOKES = 16;
-const FINE_SPOKES = 48;
+const FINE_SPOKES = 32;
 /** How far either side of the expected edge a spoke looks, as a share of the radius. */
 const ROUGH_REACH = 0.6;
 const FINE_REACH = 0.2;
@@ -37,9 +37,10 @@ const ON_EDGE_SHARE = 0.07;
 const ON_EDGE_PX = 0.5;
 /** The rest of the edge may be hidden by a putter, or shaded to the grey of the turf. */
 const LEAST_ROUNDNESS = 0.55;
+const LEAST_ROUGH_ROUNDNESS = 0.4;
 /** Tufts of grass pass for discs only when both their contrast and their roundness are poor. */
 const LEAST_CLARITY = 16;
-const FIT_ROUNDS = 8;
+const FIT_ROUNDS = 6;
 
 interface Edge {
   cos: number;
@@ -47,6 +48,12 @@ interface Edge {
   /** From the centre, in radii of the ellipse that was searched. */
   distance: number;
   step: number;
+}
+
+/** How surely a disc is one, in grey levels: its contrast, less the share of its edge that is missing. */
+export function clarityOf(disc: Disc): number {
+  'worklet';
+  return disc.contrast * disc.roundness;
 }
 
 /** Brightness at one-pixel steps along a line, or null where the line leaves the image. */
@@ -171,18 +178,13 @@ function fitEllipse(edges: Edge[], near: Ellipse, spokeCount: number): Disc | nu
   };
 }
 
-/** How surely a disc is one, in grey levels: its contrast, less the share of its edge that is missing. */
-export function clarityOf(disc: Disc): number {
-  'worklet';
-  return disc.contrast * disc.roundness;
-}
-
 /** The disc whose edge lies within half a radius of `guess`, or null if nothing round does. */
 export function measureDisc(image: LumaImage, guess: Ellipse, shade: Shade): Disc | null {
   'worklet';
   const roughEdges = findEdges(image, guess, shade, ROUGH_SPOKES, ROUGH_REACH);
   const rough = fitEllipse(roughEdges, guess, ROUGH_SPOKES);
-  if (!rough) return null;
+  if (!rough || rough.contrast < LEAST_CLARITY || rough.roundness < LEAST_ROUGH_ROUNDNESS)
+    return null;
   const fineEdges = findEdges(image, rough, shade, FINE_SPOKES, FINE_REACH);
   const fine = fitEllipse(fineEdges, rough, FINE_SPOKES);
   if (!fine || fine.roundness < LEAST_ROUNDNESS || clarityOf(fine) < LEAST_CLARITY) return null;
