@@ -21,8 +21,8 @@ const STATUSES = {
 } as const;
 
 const WAYS = {
-  out: { title: 'Roll it away from you', detail: 'Stand a pace behind, and send it 8–15 ft.' },
-  back: { title: 'Roll it back', detail: 'From the far end, over the same stretch.' },
+  out: { title: 'Roll it out', detail: 'Stand a pace behind. Send it 8–15 ft.' },
+  back: { title: 'Roll it back', detail: 'From the far end, on the same line.' },
 };
 
 const WHILE_ROLLING = { title: 'Hold still', detail: 'Keep the ball in view until it stops.' };

@@ -70,12 +70,12 @@ export function RollResult({ rolls, onSave, onRollBack, onStartAgain, onClose }:
         <IconButton icon="refresh" label="Start again" onPress={onStartAgain} />
       </View>
       <StimpFigure label={back ? 'Mean Stimp' : 'Stimp'} stimpFt={stimpFt} />
-      <RollCard way="Out" roll={out} />
-      {back && <RollCard way="Back" roll={back} />}
       <Card kind={back ? 'plain' : 'callout'}>
         <Text variant="row">{note.title}</Text>
         <Text tone="secondary">{note.detail}</Text>
       </Card>
+      <RollCard way="Out" roll={out} />
+      {back && <RollCard way="Back" roll={back} />}
     </Screen>
   );
 }

@@ -5,10 +5,10 @@
  */
 import type { LumaImage } from '@/types/camera';
 import type { Point } from '@/types/geometry';
-import { clarityOf, measureDisc, type Disc, type Ellipse, type Shade } from './measureDisc';
-import { scanForBlobs, type Candidate, type DiscSearch } from './scanForBlobs';
+import { clarityOf, measureDisc, type Disc, type Ellipse } from './measureDisc';
+import { scanForBlobs, type Candidate, type DiscSearch, type PixelWindow } from './scanForBlobs';
 
-export type { DiscSearch };
+export type { DiscSearch, PixelWindow };
 
 /** Bounds the work in a cluttered picture. */
 const MOST_CANDIDATES = 8;

@@ -7,7 +7,7 @@ import type { Point } from '@/types/geometry';
 import type { Ellipse, Shade } from './measureDisc';
 
 /** A box of pixels. It may overhang the image. */
-interface PixelWindow {
+export interface PixelWindow {
   left: number;
   top: number;
   right: number;
