@@ -1,13 +1,14 @@
 import { decideAccess, FREE_READS, type Access, type Feature } from '@/lib/access/access';
 import { isEntitled, planStatus } from '@/lib/access/plan';
 import type { AppState, AppThunk } from './createStore';
+import { selectActiveRound } from './rounds';
 import { settingsChanged } from './settings';
 
 export function selectAccess(state: AppState, feature: Feature, now: Date): Access {
   return decideAccess(feature, {
     plan: planStatus(state.entitlement, now),
     freeReadsUsed: state.settings.freeReadsUsed,
-    roundMode: state.rounds.findLast(({ status }) => status === 'active')?.mode ?? null,
+    roundMode: selectActiveRound(state)?.mode ?? null,
   });
 }
 
