@@ -5,11 +5,14 @@ import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
-import { holesOf, wasPlayed, type Hole } from '@/lib/rounds/holes';
+import { HOLE_COUNT, holesOf, wasPlayed, type Hole } from '@/lib/rounds/holes';
 import { describeHole, holeMark } from '@/lib/rounds/words';
 import { useAppDispatch } from '@/store/hooks';
 import { holeChosen } from '@/store/roundActions';
 import type { Scorecard } from '@/types/round';
+
+const BOX_MARGIN = 2;
+const END_PADDING = SPACE.gutter - BOX_MARGIN;
 
 /** Holes 1 to 18 with their putts. It keeps the current hole in the middle. */
 export function HoleStrip({ card }: { card: Scorecard }): ReactNode {
@@ -17,17 +20,23 @@ export function HoleStrip({ card }: { card: Scorecard }): ReactNode {
   const dispatch = useAppDispatch();
   const animated = !useIsMotionReduced();
   const list = useRef<FlashListRef<Hole>>(null);
+  const [stripWidth, setStripWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const { currentHole } = card.round;
 
   // The list loses its place whenever it is laid out afresh, which shows as a change of width.
   useEffect(() => {
     if (contentWidth === 0) return;
-    void list.current?.scrollToIndex({ index: currentHole - 1, viewPosition: 0.5, animated });
-  }, [animated, contentWidth, currentHole]);
+    const boxWidth = (contentWidth - 2 * END_PADDING) / HOLE_COUNT;
+    const centre = END_PADDING + (currentHole - 0.5) * boxWidth;
+    list.current?.scrollToOffset({ offset: Math.max(0, centre - stripWidth / 2), animated });
+  }, [animated, contentWidth, currentHole, stripWidth]);
 
   return (
-    <View style={styles.strip}>
+    <View
+      style={styles.strip}
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+    >
       <FlashList
         ref={list}
         horizontal
@@ -75,10 +84,10 @@ function HoleBox({ hole, isCurrent, onPress }: HoleBoxProps): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   strip: { marginHorizontal: -SPACE.gutter },
-  holes: { paddingHorizontal: SPACE.gutter - 2 },
+  holes: { paddingHorizontal: END_PADDING },
   box: {
     alignItems: 'center',
-    marginHorizontal: 2,
+    marginHorizontal: BOX_MARGIN,
     padding: 5,
     borderRadius: RADIUS.row,
     borderWidth: 1,
