@@ -16,6 +16,13 @@ test('a golfer narrows Stats to five rounds and compares with scratch', async ({
   ).toBeVisible();
 });
 
+test('the filter outlasts a resized window', async ({ app, page }) => {
+  await app.getByRole('radio', { name: 'Last 5' }).click();
+  await page.setViewportSize({ width: 320, height: 700 });
+  await expect(app).toHaveCSS('width', '320px');
+  await expect(app.getByText('over 5 rounds')).toBeVisible();
+});
+
 test('dragging along the trend finds the first round, and opens its recap', async ({
   app,
   page,
