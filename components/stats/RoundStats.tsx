@@ -23,8 +23,8 @@ const ROUND_COUNTS: Choice<number>[] = [
 
 const BASELINES: Choice<Baseline>[] = [
   { value: 'tour', label: BASELINE_WORDS.tour.label },
-  { value: 'scratch', label: BASELINE_WORDS.scratch.label, detail: 'approximate' },
-  { value: 'nineties', label: BASELINE_WORDS.nineties.label, detail: 'approximate' },
+  { value: 'scratch', label: BASELINE_WORDS.scratch.label, detail: 'approx.' },
+  { value: 'nineties', label: BASELINE_WORDS.nineties.label, detail: 'approx.' },
 ];
 
 export function RoundStats(): ReactNode {

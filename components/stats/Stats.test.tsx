@@ -98,8 +98,8 @@ describe('a small season', () => {
   });
 
   test.each([
-    ['Scratch, approximate', '−4.52, against a scratch golfer (approximate)'],
-    ['90s, approximate', '−2.27, against a 90s golfer (approximate)'],
+    ['Scratch, approx.', '−4.52, against a scratch golfer (approximate)'],
+    ['90s, approx.', '−2.27, against a 90s golfer (approximate)'],
   ])('compares with %s', async (choice, figure) => {
     await openStats();
     await press(choice, 'radio');

@@ -73,7 +73,7 @@ export function Trend({ trend, baseline }: { trend: TrendPoint[]; baseline: Base
             {roundTitle(point.round)}
           </Text>
           <Text variant="hint" tone="secondary" centred>
-            {roundDate(point.round)} · {detailOf(point)}
+            {`${roundDate(point.round)}\n${detailOf(point)}`}
           </Text>
           <Text variant="caps" tone="accent" centred style={styles.link}>
             Open recap
