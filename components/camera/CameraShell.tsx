@@ -10,6 +10,8 @@ import { GlassButton } from './GlassButton';
 
 export interface CameraShellProps {
   onClose: () => void;
+  /** Lets the phone lock itself as usual, for a screen that may be left open in a pocket. */
+  mayLock?: boolean;
   /** Covers the whole screen, under everything else. */
   backdrop?: ReactNode;
   /** Top centre: a `StatusPill`. */
@@ -27,6 +29,7 @@ export interface CameraShellProps {
 /** The layout of every screen used on the green: dark in both themes, and kept awake. */
 export function CameraShell({
   onClose,
+  mayLock,
   backdrop,
   status,
   corner,
@@ -36,7 +39,7 @@ export function CameraShell({
 }: CameraShellProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  useKeepAwake();
+  useKeepAwake(!mayLock);
 
   return (
     <FixedScheme value="dark">

@@ -26,6 +26,13 @@ test('the line is drawn once the ball and cup are in view, with no tap', async (
   expect(screen.getByTestId('line-on-green', HIDDEN)).toBeOnTheScreen();
 });
 
+test('the screen is kept awake only while the line is drawn', async () => {
+  const { standIns } = await sightResult();
+  expect(standIns.device.wakeLockCount).toBe(1);
+  await press('Sight');
+  expect(standIns.device.wakeLockCount).toBe(0);
+});
+
 test('the line is sighted afresh after a spell in the background', async () => {
   const { standIns } = await sightResult();
   await act(async () => standIns.device.setForeground(false));

@@ -109,6 +109,7 @@ export function LiveResult({
       onFailure={() => onFailure(CAMERA_PROBLEMS.failed.title)}
       fallback={<Button kind="outlined" label="Show the map" onPress={onShowMap} />}
       onClose={router.back}
+      mayLock={!isHeld}
       overlay={drawing}
       status={<SightStatus stage={stage} />}
       corner={<GlassButton icon="map-outline" label="Show the map" onPress={onShowMap} />}
