@@ -7,7 +7,7 @@ import { SPACE } from '@/components/ui/theme';
 import { priceWithPeriod, TRIAL_DAYS } from '@/lib/access/offer';
 import type { Plan } from '@/types/billing';
 import { BENEFITS } from './benefits';
-import { OrderButton, OrderFailure, RestoreButton } from './ordering';
+import { OrderButton, RestoreButton } from './ordering';
 import { Pitch } from './Pitch';
 import { PlanPicker } from './PlanPicker';
 import { usePlanStatus } from './useAccess';
@@ -39,7 +39,6 @@ export function Paywall({ pitch, onClose, onUnlocked }: Props): ReactNode {
       <Text variant="row" tone="accent" centred>
         {summary ?? `Try it all free for ${TRIAL_DAYS} days first.`}
       </Text>
-      <OrderFailure ordering={ordering} />
       {offersTrial && <OrderButton label="Start trial" order="trial" ordering={ordering} />}
       {offersPlans && (
         <OrderButton

@@ -10,27 +10,27 @@ interface ButtonProps extends Pick<ComponentProps<typeof Button>, 'label' | 'kin
   ordering: Ordering;
 }
 
+/** A failure is told just where its button was, so it is in view however the screen is scrolled. */
 export function OrderButton({ order, ordering, ...button }: ButtonProps): ReactNode {
+  const failure = ordering.failure?.order === order ? ordering.failure.message : null;
+  useAnnouncement(failure);
   return (
-    <Button
-      {...button}
-      isBusy={ordering.pendingOrder === order}
-      disabled={ordering.pendingOrder !== null}
-      onPress={() => ordering.place(order)}
-    />
+    <>
+      {failure !== null && (
+        <Text role="alert" variant="row" tone="loss" centred>
+          {failure}
+        </Text>
+      )}
+      <Button
+        {...button}
+        isBusy={ordering.pendingOrder === order}
+        disabled={ordering.pendingOrder !== null}
+        onPress={() => ordering.place(order)}
+      />
+    </>
   );
 }
 
 export function RestoreButton({ ordering }: { ordering: Ordering }): ReactNode {
   return <OrderButton kind="quiet" label="Restore purchases" order="restore" ordering={ordering} />;
-}
-
-export function OrderFailure({ ordering: { failure } }: { ordering: Ordering }): ReactNode {
-  useAnnouncement(failure);
-  if (!failure) return null;
-  return (
-    <Text role="alert" variant="hint" tone="loss" centred>
-      {failure}
-    </Text>
-  );
 }

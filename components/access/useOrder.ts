@@ -16,19 +16,21 @@ export interface Ordering {
   place: (order: Order) => Promise<void>;
   pendingOrder: Order | null;
   /** Why the last order unlocked nothing. */
-  failure: string | null;
+  failure: { order: Order; message: string } | null;
 }
 
 export function useOrder(onUnlocked?: () => void): Ordering {
   const dispatch = useAppDispatch();
   const pendingOrder = useAppSelector((state) => state.pendingOrder);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<Ordering['failure']>(null);
 
   async function place(order: Order): Promise<void> {
     setFailure(null);
     const outcome = await dispatch(orderPlaced(order));
     if (outcome === 'alreadyPending') return;
-    if (outcome !== 'unlocked') return setFailure(describeFailure(order, outcome));
+    if (outcome !== 'unlocked') {
+      return setFailure({ order, message: describeFailure(order, outcome) });
+    }
     showToast('success', order === 'trial' ? 'Your free trial has started' : 'Your plan is active');
     onUnlocked?.();
   }

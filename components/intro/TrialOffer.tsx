@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { BENEFITS } from '@/components/access/benefits';
-import { OrderButton, OrderFailure, RestoreButton } from '@/components/access/ordering';
+import { OrderButton, RestoreButton } from '@/components/access/ordering';
 import { usePlanStatus } from '@/components/access/useAccess';
 import { useOrder } from '@/components/access/useOrder';
 import { usePlanSummary } from '@/components/access/usePlanSummary';
@@ -36,7 +36,6 @@ export function TrialOffer({ onDone }: { onDone: () => void }): ReactNode {
       points={BENEFITS}
       footer={
         <>
-          <OrderFailure ordering={ordering} />
           <OrderButton label="Start trial" order="trial" ordering={ordering} />
           <Button kind="quiet" label={continueLabel} onPress={onDone} />
         </>

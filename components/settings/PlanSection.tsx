@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { OrderFailure, RestoreButton } from '@/components/access/ordering';
+import { RestoreButton } from '@/components/access/ordering';
 import { usePlanStatus } from '@/components/access/useAccess';
 import { useOrder } from '@/components/access/useOrder';
 import { usePlanSummary } from '@/components/access/usePlanSummary';
@@ -21,7 +21,6 @@ export function PlanSection(): ReactNode {
         hint={summary ?? 'See what Borrowline Pro adds'}
         onPress={() => router.navigate('/paywall')}
       />
-      <OrderFailure ordering={ordering} />
       <RestoreButton ordering={ordering} />
     </>
   );
