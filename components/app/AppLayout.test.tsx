@@ -92,6 +92,12 @@ describe('a render error', () => {
     expect(heading('Borrowline')).toBeOnTheScreen();
   });
 
+  test('also leads to Settings, where the putts can be exported', async () => {
+    await renderApp({ url: '/how-reads-work' });
+    await press('Open Settings');
+    expect(heading('Settings')).toBeOnTheScreen();
+  });
+
   test('doesn’t lose a change that is still unsaved', async () => {
     await renderApp({ url: '/settings', prepare: ({ storage }) => (storage.isFull = true) });
     await press('Haptics', 'switch');

@@ -15,9 +15,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     if (mayReport) crashReporter.report(error);
   }, [crashReporter, error, mayReport]);
 
-  // The screen that failed might only fail again.
-  function restartAtHome(): void {
-    router.replace('/');
+  // The screen that failed might only fail again. If it was Home, Settings still has the export.
+  function restartAt(path: '/' | '/settings'): void {
+    router.replace(path);
     void retry();
   }
 
@@ -28,7 +28,8 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
         title="Something went wrong"
         message="Borrowline couldn’t draw that screen. Your reads and rounds are safe."
       >
-        <Button label="Back to Home" onPress={restartAtHome} />
+        <Button label="Back to Home" onPress={() => restartAt('/')} />
+        <Button kind="quiet" label="Open Settings" onPress={() => restartAt('/settings')} />
       </Notice>
     </Screen>
   );
