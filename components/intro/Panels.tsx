@@ -34,6 +34,9 @@ export const PANEL_COUNT = PANELS.length;
 
 const PICTURE_SHARE_OF_HEIGHT = 0.35;
 
+/** With large text on a short screen the picture gives way, so that the words fit. */
+const SMALLEST_PICTURE_SIZE = 120;
+
 interface Props {
   page: number;
   onPageChange: (page: number) => void;
@@ -57,12 +60,16 @@ export function Panels({ page, onPageChange, onDone }: Props): ReactNode {
       <Pager page={page} onPageChange={onPageChange}>
         {PANELS.map(({ name, title, text, Picture }) => (
           <ScrollView key={name} contentContainerStyle={styles.panel}>
-            <Medallion size={pictureSize}>
-              <Picture />
-            </Medallion>
-            <View style={styles.rule}>
-              <LozengeRule />
-            </View>
+            {pictureSize >= SMALLEST_PICTURE_SIZE && (
+              <>
+                <Medallion size={pictureSize}>
+                  <Picture />
+                </Medallion>
+                <View style={styles.rule}>
+                  <LozengeRule />
+                </View>
+              </>
+            )}
             <Text variant="section" tone="accent" centred>
               {name}
             </Text>
