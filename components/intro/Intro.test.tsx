@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
 
 const heading = (name) => screen.getByRole('heading', { name });
@@ -35,6 +35,13 @@ test.each(['camera', 'motion'])('the %s prompt comes only after the explainer', 
   expect(standIns[service].requestAccess).not.toHaveBeenCalled();
   await press('Continue');
   expect(standIns[service].requestAccess).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap on Continue doesn’t turn the trial down unseen', async () => {
+  await install();
+  await goToOffer();
+  fireEvent.press(screen.getByRole('button', { name: 'Continue with 3 free reads' }));
+  expect(heading('Your first week is free')).toBeOnTheScreen();
 });
 
 test('the trial leads to Home, even with both permissions refused', async () => {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pitch } from '@/components/access/Pitch';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -14,7 +15,14 @@ interface Props extends ComponentProps<typeof Pitch> {
 export function IntroStep({ footer, children, ...pitch }: Props): ReactNode {
   useAnnouncement(`${pitch.title}. ${pitch.subtitle}`);
   return (
-    <Screen frame="bare" footer={footer}>
+    <Screen
+      frame="bare"
+      footer={
+        <DoubleTapGuard step={pitch.title} style={styles.footer}>
+          {footer}
+        </DoubleTapGuard>
+      }
+    >
       <View style={styles.body}>
         <Pitch {...pitch} />
         {children}
@@ -25,4 +33,5 @@ export function IntroStep({ footer, children, ...pitch }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
+  footer: { gap: SPACE.small },
 });

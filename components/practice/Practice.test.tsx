@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { openResult } from '@/dev/testing/openResult';
 import { pass, press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
@@ -114,7 +114,8 @@ describe('Guess first', () => {
 
   test('a double tap on Skip does not discard the read', async () => {
     const { store } = await openResult({ stored: GUESS_FIRST });
-    await pressEach('Skip', 'Discard');
+    await press('Skip');
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
     expect(store.getState().reads).toHaveLength(1);
   });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { DoubleTapGuard } from '@/components/round/DoubleTapGuard';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 
 interface Props {
   isGuessing: boolean;

@@ -44,7 +44,7 @@ test('the second half of a double tap presses nothing', async () => {
   const { store } = await openRound();
   await press('3 metres');
   await pass(0.2);
-  await press('Made');
+  fireEvent.press(screen.getByRole('button', { name: 'Made' }));
   expect(store.getState().putts).toEqual([]);
 });
 

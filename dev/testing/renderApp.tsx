@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { Providers } from '@/components/app/Providers';
 import { createStore } from '@/store/createStore';
 import { DEFAULT_SETTINGS } from '@/store/settings';
@@ -57,7 +58,17 @@ export async function pass(seconds) {
   await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
 
+function isGuarded(element) {
+  if (!element) return false;
+  return (
+    StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' || isGuarded(element.parent)
+  );
+}
+
+/** A deliberate tap, which waits for a `DoubleTapGuard` to lift. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const control = screen.getByRole(role, { name });
+  if (isGuarded(control)) await pass(0.5);
+  fireEvent.press(control);
   await pass(0);
 }

@@ -5,13 +5,13 @@ import { View, type ViewProps } from 'react-native';
 const DOUBLE_TAP_MS = 350;
 
 interface Props extends ViewProps {
-  /** Changes whenever new keys take the place of the old. */
+  /** Changes whenever new controls take the place of the old. */
   step: string;
 }
 
-/** Stops the second half of a double tap from pressing whichever key has just appeared under it. */
+/** Stops the second half of a double tap from pressing whatever has just appeared under it. */
 export function DoubleTapGuard({ step, style, ...rest }: Props): ReactNode {
-  const [readyStep, setReadyStep] = useState(step);
+  const [readyStep, setReadyStep] = useState<string | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setReadyStep(step), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
