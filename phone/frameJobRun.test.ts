@@ -35,6 +35,12 @@ test('another run starts from fresh state', () => {
   expect(runTwoFrames(countFrames).findings).toEqual([1, 2]);
 });
 
+test('a frame of another size starts the job afresh', () => {
+  const { run, frame, findings } = runTwoFrames(countFrames);
+  run.onFrame({ ...frame, width: 640, height: 480 });
+  expect(findings).toEqual([1, 2, 1]);
+});
+
 test('findings that arrive after the listener has gone are dropped', () => {
   const { run, frame, findings, stop } = runTwoFrames(countFrames);
   stop();

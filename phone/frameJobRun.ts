@@ -8,7 +8,7 @@ import { device } from './device';
 
 declare global {
   /** Only on the camera's runtime. What a worklet captures is a copy, so lasting state lives here. */
-  var runningFrameJob: { runId: string; state: unknown } | undefined;
+  var runningFrameJob: { key: string; state: unknown } | undefined;
 }
 
 type Listeners<Findings> = Pick<CameraViewProps<unknown, Findings>, 'onReport' | 'onError'>;
@@ -35,8 +35,10 @@ export function createFrameJobRun<State, Findings>({
       const lumaFrame = toLumaFrame(nativeFrame, platform);
       const { width, height, timeS, intrinsics } = lumaFrame;
       const frame: FrameInfo = { width, height, timeS, intrinsics };
-      if (globalThis.runningFrameJob?.runId !== runId) {
-        globalThis.runningFrameJob = { runId, state: start(frame) };
+      // A job's state is sized for its frames, so frames of another size start it afresh too.
+      const key = `${runId} ${width} ${height}`;
+      if (globalThis.runningFrameJob?.key !== key) {
+        globalThis.runningFrameJob = { key, state: start(frame) };
       }
       const findings = step(globalThis.runningFrameJob.state as State, lumaFrame);
       scheduleOnRN(deliver, { frame, findings });
