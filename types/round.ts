@@ -17,7 +17,7 @@ const lieSchema = z.object({
   startDistM: z.number().positive(),
   /** Null where the slope is unknown. */
   slopeBand: slopeBandSchema.nullable(),
-  /** Null unless the putt was read. */
+  /** Null unless a read was sure of it. */
   breakDir: breakDirectionSchema.nullable(),
   /** Null unless the putt was read. The read may have been deleted since. */
   readId: z.string().nullable(),

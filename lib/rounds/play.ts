@@ -1,4 +1,5 @@
 /** Logging a round, tap by tap: a lie, then the outcome, then the leave if it missed. */
+import { sureBreakOf } from '@/lib/putt/sureBreak';
 import type { Read } from '@/types/read';
 import type {
   Draft,
@@ -17,8 +18,13 @@ export function lieAt(startDistM: number): Lie {
   return { startDistM, slopeBand: null, breakDir: null, readId: null };
 }
 
-export function lieOfRead({ id, lengthM, breakDir }: Read, meanGradePct: number): Lie {
-  return { startDistM: lengthM, slopeBand: slopeBandOf(meanGradePct), breakDir, readId: id };
+export function lieOfRead(read: Read, meanGradePct: number): Lie {
+  return {
+    startDistM: read.lengthM,
+    slopeBand: slopeBandOf(meanGradePct),
+    breakDir: sureBreakOf(read),
+    readId: read.id,
+  };
 }
 
 export function currentHoleOf(card: Scorecard): Hole {
