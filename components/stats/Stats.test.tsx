@@ -89,7 +89,7 @@ describe('a small season', () => {
     await openStats();
     const summaries = screen.getAllByText(/^(Best|You holed|No clear)/);
     expect(summaries.map(({ props }) => props.children)).toEqual([
-      'Best +0.91, worst −8.53.',
+      'Best +0.91 (from 3 holes), worst −8.53 (from 4 holes).',
       'You holed 7 of 16. From the same distances a tour player holes about 9, as the ticks show.',
       'You holed 4 of 12. From the same distances a tour player holes about 5, as the ticks show.',
       'No clear habit in 3 missed putts.',

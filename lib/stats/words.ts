@@ -1,6 +1,7 @@
 /** The sentences that stand beside each chart, and in its place for a screen reader. */
 import { formatDistanceBand, SLOPE_BAND_WORDS } from '@/lib/rounds/bands';
 import type { Baseline } from '@/lib/rounds/expectedPutts';
+import { HOLE_COUNT } from '@/lib/rounds/holes';
 import { formatStrokesGained } from '@/lib/rounds/strokesGained';
 import { counted } from '@/lib/rounds/words';
 import type { Units } from '@/types/settings';
@@ -67,10 +68,16 @@ export function describeWeakness({ sgPerRound, misses }: Weakness): string {
   return habits.length > 0 ? `${cost} You tend to miss these ${habits.join(' and ')}.` : cost;
 }
 
+/** A few holes scale up to an extreme figure, so a short round says how many it had. */
+function describeExtreme({ sgPerRound, holeCount }: TrendPoint): string {
+  const figure = formatStrokesGained(sgPerRound);
+  return holeCount === HOLE_COUNT ? figure : `${figure} (from ${counted(holeCount, 'hole')})`;
+}
+
 export function describeTrend(trend: TrendPoint[]): string {
   if (trend.length === 1) return 'One round so far. Finish another to see a trend.';
-  const figures = trend.map(({ sgPerRound }) => sgPerRound);
-  const [best, worst] = [Math.max(...figures), Math.min(...figures)].map(formatStrokesGained);
+  const ranked = [...trend].sort((first, second) => second.sgPerRound - first.sgPerRound);
+  const [best, worst] = [ranked[0], ranked[ranked.length - 1]].map(describeExtreme);
   const range = `Best ${best}, worst ${worst}.`;
   if (trend.length < LEAST_ROUNDS_TO_COMPARE) return range;
 
