@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { FigureTile } from '@/components/ui/FigureTile';
 import { Row } from '@/components/ui/Row';
 import { Text, type Tone } from '@/components/ui/Text';
@@ -28,9 +27,7 @@ export function EyeCard({ eye, judgedGuessCount }: Props): ReactNode {
       <ChartCard
         title={TITLE}
         summary={`${needed} to go. A guess counts on a real green, where the read is sure of a clear break.`}
-      >
-        <GuessFirstSwitch />
-      </ChartCard>
+      />
     );
   }
   return (

@@ -1,4 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
+import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
+import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/ornaments';
 import { practiceStats } from '@/lib/practice/practiceStats';
 import { EyeCard } from './EyeCard';
@@ -13,6 +15,9 @@ export function PracticeStats(): ReactNode {
   return (
     <>
       <SectionTitle>Practice</SectionTitle>
+      <Card>
+        <GuessFirstSwitch />
+      </Card>
       <EyeCard eye={stats.eye} judgedGuessCount={stats.judgedGuessCount} />
       <MakeRateChart
         title="Tries made"

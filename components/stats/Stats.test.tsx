@@ -22,6 +22,8 @@ const TRIES = [
   outcome,
 }));
 
+const FIVE_GUESSES = guessesOf([10, 20], [-12, -40], [16, 20], [-35, -50], [27, 30]);
+
 const TOUR_HEADLINE =
   'Strokes gained a round, −5.55, against a tour player, over 3 rounds\n10 holes, scaled to 18 a round';
 
@@ -169,15 +171,26 @@ describe('practice', () => {
     expect(screen.getByText(/^You holed 7 of 16/)).toBeOnTheScreen();
   });
 
-  test('five guesses show the break seen each way, and whether it is improving', async () => {
-    await openStats({ guesses: guessesOf([10, 20], [-12, -40], [16, 20], [-35, -50], [27, 30]) });
+  test('five guesses show the break seen each way', async () => {
+    await openStats({ guesses: FIVE_GUESSES });
     expect(labelsLike(/ to (left|right),/)).toEqual([
       'Left to right, 50%, 2 guesses',
       'Right to left, 80%, 3 guesses',
     ]);
+  });
+
+  test('five guesses show whether the eye is improving', async () => {
+    await openStats({ guesses: FIVE_GUESSES });
+    expect(screen.getByText('Your eye is improving')).toBeOnTheScreen();
     expect(
       screen.getByText(/last 3 guesses were typically 20% .* 60% for the 2/),
     ).toBeOnTheScreen();
+  });
+
+  test('Guess first can still be switched off after five guesses', async () => {
+    const { store } = await openStats({ guesses: FIVE_GUESSES, settings: { guessFirst: true } });
+    await press('Guess first', 'switch');
+    expect(store.getState().settings.guessFirst).toBe(false);
   });
 
   test('a guess at a doubtful read is not one of the five', async () => {
