@@ -1,0 +1,1 @@
+export { ShortcutGuide as default } from '@/components/glance/ShortcutGuide';

@@ -1,0 +1,90 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/components/app/services';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SectionTitle } from '@/components/ui/ornaments';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
+import { showToast } from '@/components/ui/toast';
+import { linkTo } from '@/lib/glance/links';
+
+const STEPS = [
+  'Touch and hold the link above, and copy it.',
+  'Tap Open Shortcuts, and add the action “Open URLs”.',
+  'Paste the link, and name the shortcut “Read my putt”.',
+];
+
+const TRIGGERS: { icon: IconName; title: string; text: string }[] = [
+  {
+    icon: 'mic-outline',
+    title: 'Siri',
+    text: 'Say “Siri, read my putt”. There is nothing more to set up.',
+  },
+  {
+    icon: 'phone-portrait-outline',
+    title: 'Action Button',
+    text: 'If your iPhone has one, open its Settings, then Action Button. Swipe to Shortcut and choose Read my putt.',
+  },
+  {
+    icon: 'toggle-outline',
+    title: 'Control Center',
+    text: 'From iOS 18, touch and hold in Control Center, then tap Add a Control. Pick Shortcut and choose Read my putt.',
+  },
+];
+
+/** How to start a read from Siri, the Action Button and Control Center. */
+export function ShortcutGuide(): ReactNode {
+  const { glance } = useServices();
+
+  function openShortcuts(): void {
+    glance
+      .openShortcuts()
+      .catch(() => showToast('error', 'Get Apple’s Shortcuts from the App Store first.'));
+  }
+
+  return (
+    <Screen frame="header" footer={<Button label="Open Shortcuts" onPress={openShortcuts} />}>
+      <Stack.Screen options={{ title: 'One press to a read' }} />
+      <SectionTitle>Make the shortcut</SectionTitle>
+      <Card kind="hero">
+        <Text selectable variant="smallFigure" tone="accent" centred maxFontSizeMultiplier={1.4}>
+          {linkTo('read')}
+        </Text>
+      </Card>
+      {STEPS.map((step, index) => (
+        <View key={step} accessible style={styles.line}>
+          <Text variant="figure" tone="accent">
+            {index + 1}
+          </Text>
+          <Text style={styles.words}>{step}</Text>
+        </View>
+      ))}
+
+      <SectionTitle>Then run it</SectionTitle>
+      {TRIGGERS.map(({ icon, title, text }) => (
+        <Card key={title} accessible>
+          <View style={styles.line}>
+            <Icon name={icon} />
+            <Text variant="smallFigure" style={styles.words}>
+              {title}
+            </Text>
+          </View>
+          <Text tone="secondary">{text}</Text>
+        </Card>
+      ))}
+      <Text variant="hint" tone="secondary" centred>
+        With no set-up, touch and hold Borrowline’s icon for a new read. Or add its widget to your
+        Home Screen or Lock Screen.
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  words: { flex: 1 },
+});
