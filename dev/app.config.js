@@ -1,4 +1,4 @@
-const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, scheme, userInterfaceStyle, extra } = require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,5 +6,6 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
+  extra,
   platforms: ['ios', 'android', 'web'],
 };
