@@ -2,6 +2,7 @@ import type { KeyValueStorage, Services } from '@/types/services';
 import { FakeBilling } from './billing.fake';
 import { FakeCrashReporter } from './crashReporter.fake';
 import { FakeDevice } from './device.fake';
+import { FakeGlance } from './glance.fake';
 import { FakePager } from './pager.fake';
 import { FakeSharing } from './sharing.fake';
 import { simulatedCamera, type Viewfinder } from './simulator/live/camera';
@@ -14,6 +15,7 @@ export interface StandIns extends Services {
   billing: FakeBilling;
   crashReporter: FakeCrashReporter;
   sharing: FakeSharing;
+  glance: FakeGlance;
   /** The golfer and phone behind `motion` and `camera`. */
   simulator: LiveSimulator;
 }
@@ -31,6 +33,7 @@ export function createStandIns(storage: KeyValueStorage, viewfinder?: Viewfinder
     crashReporter: new FakeCrashReporter(),
     Pager: FakePager,
     sharing: new FakeSharing(),
+    glance: new FakeGlance(),
     simulator,
     motion: simulatedMotion(simulator),
     camera: simulatedCamera(simulator, viewfinder),

@@ -5,6 +5,7 @@ import { billing } from './billing';
 import { camera } from './camera';
 import { crashReporter } from './crashReporter';
 import { device } from './device';
+import { glance } from './glance/service';
 import { motion } from './motion';
 import { Pager } from './Pager';
 import { sharing } from './sharing';
@@ -20,4 +21,5 @@ export const phoneServices: Services = {
   sharing,
   motion,
   camera,
+  glance,
 };

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { CameraService } from './camera';
+import type { GlanceService } from './glance';
 import type { MotionService } from './motion';
 import type { PagerProps } from './pager';
 import type { Sharing } from './sharing';
@@ -48,4 +49,5 @@ export interface Services {
   sharing: Sharing;
   motion: MotionService;
   camera: CameraService;
+  glance: GlanceService;
 }

@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useEntitlementRefresh } from '@/components/access/useEntitlementRefresh';
+import { GlanceSync } from '@/components/glance/GlanceSync';
+import { LinkOpener } from '@/components/glance/LinkOpener';
 import { Intro } from '@/components/intro/Intro';
 import { StoredDataGate } from '@/components/storage/StoredDataGate';
 import { ToastHost } from '@/components/ui/toast';
@@ -16,6 +18,8 @@ export function AppLayout(): ReactNode {
       <StatusBar style="auto" />
       <StoredDataGate>{hasSeenIntro ? <AppStack /> : <Intro />}</StoredDataGate>
       <ToastHost />
+      <GlanceSync />
+      <LinkOpener />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useServices } from '@/components/app/services';
 import { useUnits } from '@/components/app/useUnits';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +25,7 @@ const UNITS: Choice<Units>[] = [
 
 export function SettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const { device } = useServices();
   const settings = useAppSelector((state) => state.settings);
   const level = useAppSelector((state) => state.calibration.level);
   const currentUnits = useUnits();
@@ -59,6 +61,14 @@ export function SettingsScreen(): ReactNode {
           onChange={(haptics) => dispatch(settingsChanged({ haptics }))}
         />
       </Card>
+      {device.platform === 'ios' && (
+        <ActionCard
+          icon="flash-outline"
+          title="One press to a read"
+          hint="Siri, Action Button and Control Center"
+          onPress={() => router.navigate('/shortcuts')}
+        />
+      )}
       <ActionCard
         icon="locate-outline"
         title="Recalibrate"

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -18,6 +19,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animation = useIsMotionReduced() ? 'none' : 'fade';
+
+  // Left open, it would cover whatever a link opens over its screen.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -7,6 +7,7 @@ import type { StandIns } from '../standIns';
 import type { BrowserStorage } from '../storage.browser';
 import { BillingSection } from './BillingSection';
 import { DeviceSection } from './DeviceSection';
+import { GlanceSection } from './GlanceSection';
 import { SeasonSection } from './SeasonSection';
 import { SharingSection } from './SharingSection';
 import { SimulatorSection } from './SimulatorSection';
@@ -30,6 +31,7 @@ export function DevPanel({ standIns, storage, store }: Props): ReactNode {
         <BillingSection billing={standIns.billing} store={store} />
         <StorageSection storage={storage} />
         <SeasonSection store={store} />
+        <GlanceSection glance={standIns.glance} />
         <SharingSection sharing={standIns.sharing} />
       </ScrollView>
     </FixedScheme>

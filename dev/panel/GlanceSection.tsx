@@ -16,7 +16,10 @@ export function GlanceSection({ glance }: { glance: FakeGlance }): ReactNode {
   const activity = activities.at(0);
   return (
     <PanelSection title="Lock Screen">
-      <Surface name="Live Activity" lines={activity ? [activity.title, activity.spoken] : ['None']} />
+      <Surface
+        name="Live Activity"
+        lines={activity ? [activity.title, activity.spoken] : ['None']}
+      />
       {activity && <Chip label="Swipe it away" onPress={() => glance.swipeActivityAway()} />}
       <LabelledSwitch
         label="Live Activities allowed"
