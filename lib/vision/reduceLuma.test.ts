@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createReducedLuma, reduceLuma, toFramePx } from './reduceLuma';
 
 /** Brightness is the column, modulo 250. Padding is white, so that reading it would show. */
@@ -40,4 +41,17 @@ test.each([
 test('padding at the end of each row changes nothing', () => {
   const padded = reduce(ramp(640, 480, 704));
   expect(Buffer.compare(padded.pixels, reduce(ramp(640, 480)).pixels)).toBe(0);
+});
+
+test.each([640, 641])('halving gives the mean of each block, at %i bytes a row', (bytesPerRow) => {
+  fc.assert(
+    fc.property(fc.uint8Array({ minLength: 8, maxLength: 8 }), ([a, b, c, d, e, f, g, h]) => {
+      const frame = ramp(640, 480, bytesPerRow);
+      frame.pixels.set([a, b, c, d]);
+      frame.pixels.set([e, f, g, h], bytesPerRow);
+      const means = [(a + b + e + f) / 4, (c + d + g + h) / 4];
+      expect([...reduce(frame).pixels.slice(0, 2)]).toEqual(means.map(Math.round));
+    }),
+    { numRuns: 20 },
+  );
 });

@@ -23,8 +23,7 @@ export function createReducedLuma(frame: Size): ReducedLuma {
   return { pixels: new Uint8Array(width * height), width, height, bytesPerRow: width, factor };
 }
 
-/** Each pixel becomes the mean of four, spread evenly about the centre of its block in the frame. */
-export function reduceLuma(frame: LumaImage, reduced: ReducedLuma): void {
+function shrink(frame: LumaImage, reduced: ReducedLuma): void {
   'worklet';
   const { pixels: source, bytesPerRow } = frame;
   const { pixels, width, height, factor } = reduced;
@@ -41,6 +40,41 @@ export function reduceLuma(frame: LumaImage, reduced: ReducedLuma): void {
       lower += factor;
     }
   }
+}
+
+/**
+ * The same as `shrink` by a factor of two, in under half the time. It reads four pixels as one
+ * 32-bit word, and adds up two blocks at once, in the low and high halves of one number.
+ */
+function halveByWords(frame: LumaImage, { pixels, width, height }: ReducedLuma): void {
+  'worklet';
+  const { buffer, byteOffset, length } = frame.pixels;
+  const words = new Int32Array(buffer, byteOffset, length >> 2);
+  const wordsPerRow = frame.bytesPerRow >> 2;
+  const evenBytes = 0x00ff00ff;
+  const rounding = 0x00020002;
+  for (let row = 0; row < height; row++) {
+    let at = 2 * row * wordsPerRow;
+    const rowEnd = (row + 1) * width;
+    for (let index = row * width; index < rowEnd; index += 2, at++) {
+      const upper = words[at];
+      const lower = words[at + wordsPerRow];
+      const lefts = (upper & evenBytes) + (lower & evenBytes);
+      const sums = lefts + ((upper >> 8) & evenBytes) + ((lower >> 8) & evenBytes) + rounding;
+      pixels[index] = sums >> 2;
+      pixels[index + 1] = sums >> 18;
+    }
+  }
+}
+
+/** Each pixel becomes the mean of four, spread evenly about the centre of its block in the frame. */
+export function reduceLuma(frame: LumaImage, reduced: ReducedLuma): void {
+  'worklet';
+  const isInWords = [frame.width, frame.bytesPerRow, frame.pixels.byteOffset].every(
+    (bytes) => bytes % 4 === 0,
+  );
+  if (reduced.factor === 2 && isInWords) halveByWords(frame, reduced);
+  else shrink(frame, reduced);
 }
 
 /** A column or row of the reduced image, as one of the frame. */
