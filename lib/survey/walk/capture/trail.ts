@@ -5,6 +5,7 @@
  */
 import { BALL_RADIUS_M } from '@/lib/constants';
 import { distanceBetween, turnPoint } from '@/lib/maths/point';
+import { interpolate } from '@/lib/maths/scalar';
 import { lensOf } from '@/lib/vision/lens';
 import type { FrameReport } from '@/types/camera';
 import type { Point } from '@/types/geometry';
@@ -13,6 +14,8 @@ import { SAMPLE_SPACING_M, USUAL_PHONE_HEIGHT_M } from '../walk';
 
 /** A golfer who holds the phone lower than this at Mark is stooping, and will stand up to walk. */
 const LEAST_WALKING_HEIGHT_M = 0.7;
+/** Evens out a tremble of the hand, which shifts the picture too. */
+const SPEED_SETTLING_S = 0.15;
 
 export class Trail {
   /** One for each slope sample that the walk has earned. The array is replaced as it grows. */
@@ -20,7 +23,8 @@ export class Trail {
   cup: Point | null = null;
   private place: Point = { x: 0, y: 0 };
   private headingRad = 0;
-  private stepPx: Point = { x: 0, y: 0 };
+  private velocityMps: Point = { x: 0, y: 0 };
+  private timeS: number;
   private readonly metresPerPx: number;
 
   /** The ball's size at Mark tells the height. */
@@ -29,6 +33,7 @@ export class Trail {
     const seenHeightM = ball ? (focalLengthPx * BALL_RADIUS_M) / ball.radiusPx : 0;
     const heightM = seenHeightM > LEAST_WALKING_HEIGHT_M ? seenHeightM : USUAL_PHONE_HEIGHT_M;
     this.metresPerPx = heightM / focalLengthPx;
+    this.timeS = frame.timeS;
   }
 
   turn(angleRad: number): void {
@@ -36,11 +41,22 @@ export class Trail {
   }
 
   /** While the turf is lost, the golfer is taken to carry on as before. */
-  advance({ move }: WalkFindings): void {
+  advance({ frame, findings: { move } }: FrameReport<WalkFindings>): void {
+    const elapsedS = frame.timeS - this.timeS;
+    this.timeS = frame.timeS;
+    if (elapsedS <= 0) return;
+
+    const toMps = this.metresPerPx / elapsedS;
     // Turf slides toward the phone's left and bottom edges as the phone goes right and ahead.
-    if (move) this.stepPx = { x: move.shiftY, y: move.shiftX };
-    const { x, y } = turnPoint(this.stepPx, this.headingRad);
-    this.place = { x: this.place.x + x * this.metresPerPx, y: this.place.y + y * this.metresPerPx };
+    const { x, y } = move
+      ? turnPoint({ x: move.shiftY * toMps, y: move.shiftX * toMps }, this.headingRad)
+      : this.velocityMps;
+    const share = Math.min(1, elapsedS / SPEED_SETTLING_S);
+    this.velocityMps = {
+      x: interpolate(this.velocityMps.x, x, share),
+      y: interpolate(this.velocityMps.y, y, share),
+    };
+    this.place = { x: this.place.x + x * elapsedS, y: this.place.y + y * elapsedS };
     if (distanceBetween(this.place, this.points[this.points.length - 1]) >= SAMPLE_SPACING_M) {
       this.points = [...this.points, this.place];
     }
@@ -52,6 +68,10 @@ export class Trail {
 
   get isHalfwayBack(): boolean {
     return this.cup !== null && distanceBetween(this.place, this.cup) > this.fromMarkM;
+  }
+
+  get speedMps(): number {
+    return Math.hypot(this.velocityMps.x, this.velocityMps.y);
   }
 
   get fromMarkM(): number {

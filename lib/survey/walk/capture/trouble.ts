@@ -5,18 +5,33 @@ import type { Handling } from './handling';
 
 export type Trouble = 'dark' | 'faint' | 'lost' | 'running' | 'notFlat';
 
+/** How long each may last. The sensors alone carry the path for 2 s, to within a few centimetres. */
+export const PATIENCE_S: Record<Trouble, number> = {
+  dark: 2,
+  faint: 2,
+  lost: 2,
+  notFlat: 2,
+  running: 0.5,
+};
+
 /** Past this, the camera sees more of the golfer or the distance than of the turf below. */
 const MOST_TILT_RAD = 30 * RAD_PER_DEG;
-/** A brisk walk bounces a hand-held phone by about 2 m/s², and a jog by 5 or more. */
-const MOST_BOUNCE_MPS2 = 3.5;
+/** People break into a run at about 2 m/s. */
+const MOST_SPEED_MPS = 2.4;
+/** A run may blur the turf too much to show a speed, but it bounces the phone as no walk does. */
+const MOST_BOUNCE_MPS2 = 4;
 /** In grey levels. These only name the cause once the turf is lost. */
 const LEAST_BRIGHTNESS = 30;
 const LEAST_CONTRAST = 2;
 
 /** `findings` is null where the camera has stopped giving frames. */
-export function troubleOf(handling: Handling, findings: WalkFindings | null): Trouble | null {
+export function troubleOf(
+  handling: Handling,
+  speedMps: number,
+  findings: WalkFindings | null,
+): Trouble | null {
   if (handling.up[2] < Math.cos(MOST_TILT_RAD)) return 'notFlat';
-  if (handling.bounceMps2 > MOST_BOUNCE_MPS2) return 'running';
+  if (speedMps > MOST_SPEED_MPS || handling.bounceMps2 > MOST_BOUNCE_MPS2) return 'running';
   if (!findings) return 'lost';
   if (findings.move) return null;
   if (findings.brightness < LEAST_BRIGHTNESS) return 'dark';

@@ -16,13 +16,11 @@ import type { Walk } from '../walk';
 import { advanceHandling, startHandling, type Handling } from './handling';
 import { KeyFrames } from './keyFrames';
 import { Trail } from './trail';
-import { troubleOf, type Trouble } from './trouble';
+import { PATIENCE_S, troubleOf, type Trouble } from './trouble';
 
 export type WalkStep = 'mark' | 'out' | 'back';
 export type CaptureFault = Trouble | LengthProblem | 'tooSlow';
 
-/** The sensors alone carry the path this long to within a few centimetres. */
-const LONGEST_TROUBLE_S = 2;
 /** The ring holds its lock, and a warning waits, for this long, so that neither flickers. */
 const FLICKER_S = 0.3;
 /** A frame older than this no longer says what the camera sees. */
@@ -107,7 +105,7 @@ export class WalkInProgress {
     this.report = report;
     this.reportedAtS = this.nowS;
     this.keyFrames.add(report.findings, report.frame.timeS, this.nowS);
-    this.trail?.advance(report.findings);
+    this.trail?.advance(report);
     this.updateSighting(report.findings);
     if (this.trail && this.trail.fromMarkM > LONGEST_READ_M * TRAIL_SLACK) this.fail('tooLong');
   }
@@ -132,11 +130,12 @@ export class WalkInProgress {
   }
 
   private watchForTrouble(handling: Handling): void {
-    this.trouble =
-      this.report && troubleOf(handling, this.isCameraLive ? this.report.findings : null);
+    const findings = this.report && this.isCameraLive ? this.report.findings : null;
+    this.trouble = this.report && troubleOf(handling, this.trail?.speedMps ?? 0, findings);
     if (!this.trouble) this.untroubledAtS = this.nowS;
     if (this.step === 'mark') return;
-    if (this.trouble && this.nowS - this.untroubledAtS > LONGEST_TROUBLE_S) this.fail(this.trouble);
+    if (this.trouble && this.nowS - this.untroubledAtS > PATIENCE_S[this.trouble])
+      this.fail(this.trouble);
     else if (this.nowS - this.samples[0].timeS > LONGEST_WALK_S) this.fail('tooSlow');
   }
 

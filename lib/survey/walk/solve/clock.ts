@@ -9,6 +9,7 @@ import { compose, invert } from '@/lib/maths/rotation';
 import type { Rotation } from '@/types/geometry';
 import type { KeyFrame } from '../capture/keyFrames';
 import type { Reckoning } from './reckon';
+import type { Work } from './work';
 
 /** It can be under zero, because arrivals are timed by sensor events, which are late too. */
 const LEAST_DELAY_S = -0.06;
@@ -30,13 +31,14 @@ function mismatchAt(offsetS: number, keyFrames: KeyFrame[], reckoning: Reckoning
 }
 
 /** What to add to a frame's time to get the sensors' time at its middle row. */
-export function findClockOffsetS(keyFrames: KeyFrame[], reckoning: Reckoning): number {
+export function* findClockOffsetS(keyFrames: KeyFrame[], reckoning: Reckoning): Work<number> {
   const arrivalOffsetS = median(keyFrames.map(({ timeS, arrivedAtS }) => arrivedAtS - timeS));
   let best = { offsetS: arrivalOffsetS, mismatch: Infinity };
   for (let delayS = LEAST_DELAY_S; delayS <= MOST_DELAY_S; delayS += DELAY_STEP_S) {
     const offsetS = arrivalOffsetS - delayS;
     const mismatch = mismatchAt(offsetS, keyFrames, reckoning);
     if (mismatch < best.mismatch) best = { offsetS, mismatch };
+    yield (delayS - LEAST_DELAY_S) / (MOST_DELAY_S - LEAST_DELAY_S);
   }
   return best.offsetS;
 }

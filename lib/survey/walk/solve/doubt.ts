@@ -48,7 +48,7 @@ export function doubtOf(
       lostS * LOST_PCT_PER_S,
     ),
     lengthM: Math.hypot(
-      lengthM * Math.max(LEAST_LENGTH_SHARE, model.misfit.sizeShare),
+      lengthM * Math.max(LEAST_LENGTH_SHARE, HIDDEN_MISFIT * model.misfit.sizeShare),
       lostS * LOST_M_PER_S,
       ball.isSeen ? 0 : UNSEEN_END_M,
       cup.isSeen ? 0 : UNSEEN_END_M,

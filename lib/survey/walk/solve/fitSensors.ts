@@ -10,7 +10,7 @@ import { rootMeanSquare } from 'simple-statistics';
 import { GRAVITY_MPS2 } from '@/lib/constants';
 import { LeastSquares } from '@/lib/maths/leastSquares';
 import { compose, rotate, rotationBy } from '@/lib/maths/rotation';
-import { add, addScaled, cross, scale, subtract } from '@/lib/maths/vector';
+import { add, addScaled, cross, magnitude, scale, subtract } from '@/lib/maths/vector';
 import type { Vector3 } from '@/types/geometry';
 import type { Walk } from '../walk';
 import { keyPoses, strideDurationS, type Misfit, type WalkModel } from './model';
@@ -130,17 +130,12 @@ function holdToYaws(fit: LeastSquares, { walk, strides }: WalkModel): void {
 }
 
 function misfitOf(equations: Equation[], changes: number[]): Misfit {
-  const levelSpread = (vectors: Vector3[]): number =>
-    rootMeanSquare(vectors.flatMap(([x, y]) => [x, y]));
-  const leftMps = levelSpread(
-    equations.map(({ terms, gapMps }) =>
-      terms.reduce((left, term, unknown) => addScaled(left, term, -changes[unknown]), gapMps),
-    ),
+  const leftovers = equations.map(({ terms, gapMps }) =>
+    terms.reduce((left, term, unknown) => addScaled(left, term, -changes[unknown]), gapMps),
   );
-  return {
-    grade: leftMps / (GRAVITY_MPS2 * SPAN_S),
-    sizeShare: leftMps / levelSpread(equations.map(({ terms }) => terms[SIZE])),
-  };
+  const leftMps = rootMeanSquare(leftovers.flatMap(([x, y]) => [x, y]));
+  const largestChangeMps = Math.max(...equations.map(({ terms }) => magnitude(terms[SIZE])));
+  return { grade: leftMps / (GRAVITY_MPS2 * SPAN_S), sizeShare: leftMps / largestChangeMps };
 }
 
 /** `isKnown` says that the guess comes from an earlier walk. Null where no size of path fits. */

@@ -14,22 +14,14 @@ import { guessSensors, reckon } from './reckon';
 import { fitStride } from './stride';
 import { asPart, mapInSteps, type Work } from './work';
 
-/**
- * The first round has no velocities yet, which would mislead the camera's fit. The last lets the
- * sensors settle to the finished camera.
- */
-const ROUNDS = [
-  { fitsCamera: false },
-  { fitsCamera: true },
-  { fitsCamera: true },
-  { fitsCamera: true },
-  { fitsCamera: false },
-];
+/** Rounds that fit the camera. One that an earlier walk measured needs little but its clock set. */
+const NEW_CAMERA_ROUNDS = 3;
+const KNOWN_CAMERA_ROUNDS = 1;
 
-function guessModel(walk: Walk, known: WalkCalibration | null): WalkModel {
+function* guessModel(walk: Walk, known: WalkCalibration | null): Work<WalkModel> {
   const sensors = guessSensors(walk.samples, known);
-  const reckoning = reckon(walk.samples, sensors);
-  const clockOffsetS = findClockOffsetS(walk.keyFrames, reckoning);
+  const reckoning = yield* asPart(reckon(walk.samples, sensors), 0, 0.5);
+  const clockOffsetS = yield* asPart(findClockOffsetS(walk.keyFrames, reckoning), 0.5, 1);
   return {
     walk,
     camera: { ...guessCamera(walk.frame, known), clockOffsetS },
@@ -56,27 +48,32 @@ function* retracePath(model: WalkModel): Work<void> {
 
 /** Null where the camera and the sensors tell no one story. */
 export function* fitWalk(walk: Walk, known: WalkCalibration | null): Work<WalkModel | null> {
-  const model = guessModel(walk, known);
-  const { camera: guessedCamera, sensors: guessedSensors } = model;
-  const shareAt = (rounds: number): number => rounds / (ROUNDS.length + 0.5);
+  const isKnown = known !== null;
+  const roundCount = 2 + (isKnown ? KNOWN_CAMERA_ROUNDS : NEW_CAMERA_ROUNDS);
+  const shareAfter = (rounds: number): number => (rounds + 1) / (roundCount + 1);
 
-  for (const [round, { fitsCamera }] of ROUNDS.entries()) {
-    yield* asPart(retracePath(model), shareAt(round), shareAt(round + 0.5));
+  const guess = yield* asPart(guessModel(walk, known), 0, shareAfter(0) / 2);
+  const model = { ...guess };
+  yield* asPart(retracePath(model), shareAfter(0) / 2, shareAfter(0));
 
-    const fit = fitSensors(model, guessedSensors, known !== null);
-    if (!fit) return null;
-    yield shareAt(round + 0.5);
-    if (fitsCamera) {
-      const work = fitCamera(model, guessedCamera);
-      model.camera = yield* asPart(work, shareAt(round + 0.5), shareAt(round + 1));
-    }
-
+  function* improve(fitsCamera: boolean): Work<boolean> {
+    const fit = fitSensors(model, guess.sensors, isKnown);
+    if (!fit) return false;
+    if (fitsCamera) model.camera = yield* asPart(fitCamera(model, guess.camera), 0, 0.5);
     model.sensors = fit.sensors;
     model.misfit = fit.misfit;
-    model.reckoning = reckon(walk.samples, fit.sensors);
-    yield shareAt(round + 1);
+    model.reckoning = yield* asPart(reckon(walk.samples, fit.sensors), 0.5, 0.6);
     model.path = chainPath(model, fit.startHeightM);
+    yield* asPart(retracePath(model), 0.6, 1);
+    return true;
   }
-  yield* asPart(retracePath(model), shareAt(ROUNDS.length), 1);
+
+  for (let round = 0; round < roundCount; round++) {
+    // The first round's strides had no velocities to go on, which would mislead the camera's fit.
+    // The last round lets the sensors settle to the finished camera.
+    const fitsCamera = round > 0 && round < roundCount - 1;
+    const hasFitted = yield* asPart(improve(fitsCamera), shareAfter(round), shareAfter(round + 1));
+    if (!hasFitted) return null;
+  }
   return model;
 }

@@ -20,7 +20,7 @@ export interface Place {
 export interface Misfit {
   /** As a share of gravity: about how far "up" may be out. */
   grade: number;
-  /** As a share of the walk's own changes of speed: about how far its size may be out. */
+  /** As a share of the walk's largest change of speed: about how far its size may be out. */
   sizeShare: number;
 }
 

@@ -12,12 +12,14 @@ import { advanceAttitude, attitudeAtRest } from '@/lib/motion/attitude';
 import type { WalkCalibration } from '@/types/calibration';
 import type { Rotation, Vector3 } from '@/types/geometry';
 import type { MotionSample } from '@/types/motion';
+import type { Work } from './work';
 
 const GRAVITY: Vector3 = [0, 0, GRAVITY_MPS2];
 /** An optical stabiliser holds the picture against a tilt, then eases back over about this long. */
 const STABILISER_LEAK_S = 0.2;
 /** The first guess of "up" is the mean force over this long. */
 const FIRST_GUESS_S = 0.5;
+const SAMPLES_PER_PAUSE = 1000;
 
 /** What the reckoning must be told. `fitSensors.ts` finds it. */
 export interface Sensors {
@@ -64,7 +66,7 @@ function advance(pose: Pose, from: MotionSample, to: MotionSample): Pose {
 }
 
 /** Needs two samples or more. */
-export function reckon(rawSamples: MotionSample[], sensors: Sensors): Reckoning {
+export function* reckon(rawSamples: MotionSample[], sensors: Sensors): Work<Reckoning> {
   const samples = rawSamples.map(({ timeS, forceMps2, rateRadPerS }) => ({
     timeS,
     forceMps2: subtract(forceMps2, sensors.forceOffsetMps2),
@@ -76,6 +78,7 @@ export function reckon(rawSamples: MotionSample[], sensors: Sensors): Reckoning 
   ];
   for (let index = 1; index < samples.length; index++) {
     poses.push(advance(poses[index - 1], samples[index - 1], samples[index]));
+    if (index % SAMPLES_PER_PAUSE === 0) yield index / samples.length;
   }
   const stepStartsS = samples.slice(0, -1).map(({ timeS }) => timeS);
 

@@ -2,6 +2,7 @@
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
 import { findDiscs, windowAround } from '@/lib/vision/findDiscs';
 import { lensOf } from '@/lib/vision/lens';
+import type { Disc, Shade } from '@/lib/vision/measureDisc';
 import type { LumaFrame } from '@/types/camera';
 import type { Point, Size } from '@/types/geometry';
 
@@ -12,10 +13,20 @@ export interface Sighting extends Point {
   radiusPx: number;
 }
 
-const LOOKS = {
-  ball: { shade: 'lighter', radiusM: BALL_RADIUS_M },
-  cup: { shade: 'darker', radiusM: CUP_RADIUS_M },
-} as const;
+interface Look {
+  shade: Shade;
+  leastRadiusM: number;
+  mostRadiusM: number;
+}
+
+const LOOKS: Record<Target, Look[]> = {
+  ball: [{ shade: 'lighter', leastRadiusM: BALL_RADIUS_M, mostRadiusM: BALL_RADIUS_M }],
+  // A white liner leaves only the middle of a cup dark, or none of it.
+  cup: [
+    { shade: 'darker', leastRadiusM: 0.75 * CUP_RADIUS_M, mostRadiusM: CUP_RADIUS_M },
+    { shade: 'lighter', leastRadiusM: CUP_RADIUS_M, mostRadiusM: CUP_RADIUS_M },
+  ],
+};
 
 /** From a golfer who stoops to one who holds the phone at the chin. */
 const LOWEST_PHONE_M = 0.4;
@@ -31,19 +42,23 @@ export function ringCentre({ width, height }: Size): Point {
   return { x: (width - 1) / 2, y: (height - 1) / 2 };
 }
 
+function isRound({ roundness, radiusXPx, radiusYPx }: Disc): boolean {
+  'worklet';
+  return roundness >= LEAST_ROUNDNESS && Math.abs(radiusXPx / radiusYPx - 1) <= MOST_STRETCH;
+}
+
 export function sightTarget(frame: LumaFrame, target: Target): Sighting | null {
   'worklet';
-  const { shade, radiusM } = LOOKS[target];
   const focalLengthPx = lensOf(frame).fx;
-  const disc = findDiscs(frame, {
-    window: windowAround(ringCentre(frame), RING_REACH * focalLengthPx),
-    shade,
-    leastRadiusPx: (focalLengthPx * radiusM) / HIGHEST_PHONE_M,
-    mostRadiusPx: (focalLengthPx * radiusM) / LOWEST_PHONE_M,
-    aspect: 1,
-  }).find(
-    ({ roundness, radiusXPx, radiusYPx }) =>
-      roundness >= LEAST_ROUNDNESS && Math.abs(radiusXPx / radiusYPx - 1) <= MOST_STRETCH,
-  );
-  return disc ? { x: disc.x, y: disc.y, radiusPx: disc.radiusYPx } : null;
+  for (const { shade, leastRadiusM, mostRadiusM } of LOOKS[target]) {
+    const disc = findDiscs(frame, {
+      window: windowAround(ringCentre(frame), RING_REACH * focalLengthPx),
+      shade,
+      leastRadiusPx: (focalLengthPx * leastRadiusM) / HIGHEST_PHONE_M,
+      mostRadiusPx: (focalLengthPx * mostRadiusM) / LOWEST_PHONE_M,
+      aspect: 1,
+    }).find(isRound);
+    if (disc) return { x: disc.x, y: disc.y, radiusPx: disc.radiusYPx };
+  }
+  return null;
 }

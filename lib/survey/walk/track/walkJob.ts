@@ -14,6 +14,8 @@ import { sightTarget, type Sighting } from './sightTarget';
 
 /** A prime, so that the pixels that are sampled don't line up in columns. */
 const BRIGHTNESS_STRIDE_PX = 251;
+/** The golfer may have stopped while the turf was lost, so each lost frame expects less movement. */
+const LOST_MOVE_SHARE = 0.7;
 
 /** Where one spot of turf is in a frame. It keeps its id for as long as it is followed. */
 export interface Track extends Point {
@@ -65,7 +67,8 @@ function trackFrame(tracker: Tracker, frame: LumaFrame): WalkFindings {
   reduceLuma(frame, image);
 
   const found = followPatches(pool.followed, image, scaleMove(tracker.movePerS, elapsedS));
-  if (found && elapsedS > 0) tracker.movePerS = scaleMove(found.move, 1 / elapsedS);
+  if (!found) tracker.movePerS = scaleMove(tracker.movePerS, LOST_MOVE_SHARE);
+  else if (elapsedS > 0) tracker.movePerS = scaleMove(found.move, 1 / elapsedS);
   pool.followed = found ? found.kept : [];
   const contrast = seedPatches(pool, image);
 
