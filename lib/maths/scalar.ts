@@ -23,3 +23,9 @@ export function lastAtOrBefore(rising: number[], value: number): number {
   }
   return low;
 }
+
+/** The median, or the upper of the two middle values. A library's can't be called from a worklet. */
+export function middleOf(values: number[]): number {
+  'worklet';
+  return [...values].sort((a, b) => a - b)[values.length >> 1];
+}

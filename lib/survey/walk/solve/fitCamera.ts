@@ -39,15 +39,30 @@ const NUDGE = 0.01;
 const STANDSTILL_MOVE = 0.03;
 /** A larger yaw is trusted less, since in a quick turn it is the gyroscope's own error. */
 const YAW_NOISE_RAD = 0.0005;
-/** This many strides show the camera well, so only those round the cup are used: they hold the turn. */
-const ENOUGH_STRIDES = 80;
+/** This many of each kind show the camera well. Those nearest the cup are used: they hold the turn. */
+const ENOUGH_WALKING_STRIDES = 60;
+const ENOUGH_STANDSTILLS = 25;
+
+function isStandstill({ move }: Stride): boolean {
+  return magnitude(move) < STANDSTILL_MOVE;
+}
+
+function chooseStrides({ strides, walk }: WalkModel): { stride: Stride; index: number }[] {
+  const nearestFirst = strides
+    .flatMap((stride, index) => (stride ? [{ stride, index }] : []))
+    .sort((a, b) => Math.abs(a.index - walk.holeIndex) - Math.abs(b.index - walk.holeIndex));
+  return [
+    ...nearestFirst.filter(({ stride }) => !isStandstill(stride)).slice(0, ENOUGH_WALKING_STRIDES),
+    ...nearestFirst.filter(({ stride }) => isStandstill(stride)).slice(0, ENOUGH_STANDSTILLS),
+  ];
+}
 
 /** What one stride says of the camera, in nudges. `nudged` holds its pairs under each nudge. */
 function evidenceOf(stride: Stride, pairs: RayPair[], nudged: RayPair[][]): LeastSquares {
   const fit = startStrideFit(stride, FITTED.length);
   const yawSpreadRad = Math.hypot(YAW_NOISE_RAD, stride.yawRad / 2);
   fit.holdNear(YAW_UNKNOWN, -stride.yawRad, (TRACK_NOISE_PX / yawSpreadRad) ** 2);
-  const isStandstill = magnitude(stride.move) < STANDSTILL_MOVE;
+  const countsAlong = isStandstill(stride);
 
   pairs.forEach((pair, index) => {
     const spot = spotOf(pair, stride);
@@ -63,13 +78,13 @@ function evidenceOf(stride: Stride, pairs: RayPair[], nudged: RayPair[][]): Leas
     const trust = trustOf(spot, TOLERANCE_PX);
     const sweepRad = Math.atan2(spot.sweepY, spot.sweepX);
     addMisfitToward(-Math.sin(sweepRad), Math.cos(sweepRad), trust);
-    if (isStandstill) addMisfitToward(Math.cos(sweepRad), Math.sin(sweepRad), trust);
+    if (countsAlong) addMisfitToward(Math.cos(sweepRad), Math.sin(sweepRad), trust);
   });
   return fit;
 }
 
 export function* fitCamera(model: WalkModel, guess: Camera): Work<Camera> {
-  const { camera, strides, walk } = model;
+  const { camera, walk } = model;
   const spreads = { ...SPREADS };
   if (walk.frame.intrinsics) spreads.focalLengthInWidths = REPORTED_FOCAL_SPREAD;
   const pairsAt = rayPairsOf(model);
@@ -82,8 +97,7 @@ export function* fitCamera(model: WalkModel, guess: Camera): Work<Camera> {
     const nudgesToGuess = (guess[name] - camera[name]) / (NUDGE * spreads[name]);
     fit.holdNear(unknown, nudgesToGuess, (TRACK_NOISE_PX * NUDGE) ** 2);
   });
-  yield* mapInSteps(strides, (stride, index) => {
-    if (!stride || Math.abs(index - walk.holeIndex) > ENOUGH_STRIDES / 2) return;
+  yield* mapInSteps(chooseStrides(model), ({ stride, index }) => {
     const nudged = nudgedPairsAt.map((otherPairsAt) => otherPairsAt(index));
     fit.absorb(evidenceOf(stride, pairsAt(index), nudged));
   });

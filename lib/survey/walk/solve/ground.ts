@@ -6,7 +6,7 @@
  */
 import { turnPoint } from '@/lib/maths/point';
 import { rotate } from '@/lib/maths/rotation';
-import { subtract } from '@/lib/maths/vector';
+import { scale, subtract } from '@/lib/maths/vector';
 import type { Point } from '@/types/geometry';
 import { lengthOf, type Way } from './ends';
 import { keyPoses, rayPairsOf, type WalkModel } from './model';
@@ -34,8 +34,9 @@ export function groundPointsOf(model: WalkModel, way: Way, lengthM: number): Gro
   for (let index = way.fromIndex; index < way.toIndex; index++) {
     const stride = model.strides[index];
     if (!stride) continue;
-    const { positionM, heightM } = model.path[index];
-    const [lensX, lensY, lensZ] = subtract(positionM, way.ball.placeM);
+    const lens = model.path[index];
+    const heightM = lens.heightM * stretch;
+    const [lensX, lensY, lensZ] = scale(subtract(lens.positionM, way.ball.placeM), stretch);
     const [rightX, rightY] = rotate(poses[index].attitude, [1, 0, 0]);
     const phoneRight = turnPoint({ x: rightX, y: rightY }, toPuttRad);
 
@@ -44,19 +45,13 @@ export function groundPointsOf(model: WalkModel, way: Way, lengthM: number): Gro
       const sweep = Math.hypot(spot.sweepX, spot.sweepY);
       if (sweep < LEAST_SWEEP) continue;
       const furtherPx = (spot.misfitX * spot.sweepX + spot.misfitY * spot.sweepY) / sweep;
-      const dropM = heightM / (spot.nearness + furtherPx / (sweep * spot.scalePx));
-      const { x, y } = turnPoint(
-        { x: lensX + pair.a.x * dropM, y: lensY + pair.a.y * dropM },
-        toPuttRad,
-      );
-      const weight = sweep * sweep * trustOf(spot, TOLERANCE_PX) ** 2;
-      points.push({
-        x: x * stretch,
-        y: y * stretch,
-        z: (lensZ - dropM) * stretch,
-        weight,
-        phoneRight,
-      });
+      // The point keeps its place on the plane. Moved along its ray, noise would look like a ridge.
+      const dropM = heightM / spot.nearness;
+      const abovePlaneM = (dropM * furtherPx) / (sweep * spot.scalePx);
+      const place = { x: lensX + pair.a.x * dropM, y: lensY + pair.a.y * dropM };
+      const { x, y } = turnPoint(place, toPuttRad);
+      const weight = (sweep * trustOf(spot, TOLERANCE_PX)) ** 2;
+      points.push({ x, y, z: lensZ - dropM + abovePlaneM, weight, phoneRight });
     }
   }
   return points;

@@ -1,4 +1,5 @@
 /** Starts a patch in each empty cell of a grid, so that turf is followed all over the picture. */
+import { middleOf } from '@/lib/maths/scalar';
 import { createPatch, takePatch, type Patch } from '@/lib/vision/patch';
 import type { LumaImage } from '@/types/camera';
 import type { FollowedPatch } from './followPatches';
@@ -50,7 +51,7 @@ export function seedPatches(pool: PatchPool, image: LumaImage): number {
   'worklet';
   const taken = takeInEmptyCells(pool, image);
   const variances = [...pool.followed, ...taken].map(({ patch }) => patch.variance);
-  const usualVariance = variances.sort((a, b) => a - b)[variances.length >> 1] ?? 0;
+  const usualVariance = middleOf(variances);
   const mostVariance = MOST_VARIANCE_RATIO * usualVariance;
   pool.followed.push(...taken.filter(({ patch }) => patch.variance < mostVariance));
   return Math.sqrt(usualVariance);
