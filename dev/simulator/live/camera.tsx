@@ -22,7 +22,7 @@ export function simulatedCamera(simulator: LiveSimulator, Viewfinder?: Viewfinde
     }, [frameSize]);
 
     useEffect(() => {
-      let started: { state: State } | null = null;
+      let started: { state: State; width: number } | null = null;
       const stop = simulator.onFrame((frame) => {
         if (simulator.setup.camera === 'failing') {
           stop();
@@ -30,7 +30,7 @@ export function simulatedCamera(simulator: LiveSimulator, Viewfinder?: Viewfinde
         } else if (job) {
           const { width, height, timeS, intrinsics } = frame;
           const info = { width, height, timeS, intrinsics };
-          started ??= { state: job.start(info) };
+          if (started?.width !== width) started = { state: job.start(info), width };
           report({ frame: info, findings: job.step(started.state, frame) });
         }
       });
