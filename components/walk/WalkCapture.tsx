@@ -28,10 +28,8 @@ function Attempt({
 }: Props & { onRestart: () => void }): ReactNode {
   const units = useUnits();
   const live = useWalk();
-  const {
-    problem,
-    status: { outcome },
-  } = live;
+  const { problem } = live;
+  const { outcome } = live.status;
 
   if (problem) {
     return (

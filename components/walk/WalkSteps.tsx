@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { CameraScreen } from '@/components/camera/CameraScreen';
 import { Prompt } from '@/components/camera/Prompt';
-import { Shutter } from '@/components/camera/Shutter';
 import { StatusPill } from '@/components/camera/StatusPill';
 import { StepCounter } from '@/components/camera/StepCounter';
-import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { targetOf, type WalkStatus } from '@/lib/survey/walk/capture/walkInProgress';
 import { walkJob } from '@/lib/survey/walk/track/walkJob';
 import { useAppSelector } from '@/store/hooks';
 import { TargetRing } from './TargetRing';
 import type { LiveWalk } from './useWalk';
+import { WalkControls } from './WalkControls';
 import { WalkStrip } from './WalkStrip';
 import { READ_NOW_DETAIL, STEP_WORDS, WARNINGS } from './walkWords';
 
@@ -39,6 +39,8 @@ export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): Reac
   const words = STEP_WORDS[step];
   const isPhoneKnown = useAppSelector(({ calibration }) => calibration.walk !== null);
   const canReadNow = isPhoneKnown && step === 'back';
+  const detail = canReadNow ? READ_NOW_DETAIL : words.detail;
+  const hasLargeText = useHasLargeText();
 
   return (
     <CameraScreen
@@ -55,25 +57,18 @@ export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): Reac
       }
       stage={<WalkStrip walk={walk} viewfinder={viewfinder} />}
       controls={
-        <Shutter
-          label={words.shutter}
-          disabled={!status.canTap}
-          onPress={live.tap}
-          left={
-            step === 'mark' ? (
-              <Button kind="quiet" label="Level read" onPress={onUseLevel} />
-            ) : (
-              <Button kind="quiet" label="Restart" onPress={onRestart} />
-            )
-          }
-          right={canReadNow && <Button kind="quiet" label="Read now" onPress={live.readNow} />}
+        <WalkControls
+          live={live}
+          canReadNow={canReadNow}
+          onRestart={onRestart}
+          onUseLevel={onUseLevel}
         />
       }
     >
       <Prompt
         step={`walk-${step}`}
         title={words.title}
-        detail={canReadNow ? READ_NOW_DETAIL : words.detail}
+        detail={hasLargeText ? words.brief : detail}
       />
     </CameraScreen>
   );

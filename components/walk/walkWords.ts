@@ -16,6 +16,8 @@ interface StepWords {
   number: number;
   title: string;
   detail: string;
+  /** One line, for large text, where the detail would cover the ring. */
+  brief: string;
   shutter: string;
   seeking: string;
   locked: string;
@@ -25,7 +27,8 @@ export const STEP_WORDS: Record<WalkStep, StepWords> = {
   mark: {
     number: 1,
     title: 'Mark the ball',
-    detail: 'Hold the phone flat at waist height, with the ball in the ring.',
+    detail: 'Hold the phone flat at waist height, and bring the ring over your ball or its marker.',
+    brief: 'Ball in the ring',
     shutter: 'Mark',
     seeking: 'Finding the ball',
     locked: 'Ball found',
@@ -34,6 +37,7 @@ export const STEP_WORDS: Record<WalkStep, StepWords> = {
     number: 2,
     title: 'Walk to the cup',
     detail: 'Walk beside your line with the phone out over it. Stop with the cup in the ring.',
+    brief: 'Cup in the ring',
     shutter: 'Hole',
     seeking: 'Mapping slope',
     locked: 'Cup found',
@@ -43,6 +47,7 @@ export const STEP_WORDS: Record<WalkStep, StepWords> = {
     title: 'Now walk back',
     detail:
       'Turn round with the phone flat, and return to the ball. This cancels the phone’s own error.',
+    brief: 'Turn round first',
     shutter: 'Done',
     seeking: 'Mapping slope',
     locked: 'Ball found',
@@ -99,6 +104,12 @@ export function walkProblems(units: Units): Record<WalkProblem, ProblemText> {
       title: 'The walk took too long',
       message:
         'After 3 minutes the sensors have drifted too far to trust. Walk there and back in one go.',
+    },
+    notTurned: {
+      icon: 'sync-outline',
+      title: 'The phone wasn’t turned round',
+      message:
+        'Turn at the cup and walk back facing the ball. That is how a first read tells the phone’s own error from slope.',
     },
     unreadable: {
       ...TOOK_TOO_LONG,

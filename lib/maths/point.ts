@@ -1,5 +1,6 @@
 /** Arithmetic on points of a plane, in whatever units the caller uses. All are worklets. */
 import type { Point } from '@/types/geometry';
+import { interpolate } from './scalar';
 
 export function distanceBetween(a: Point, b: Point): number {
   'worklet';
@@ -20,4 +21,10 @@ export function turnPoint({ x, y }: Point, angleRad: number): Point {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);
   return { x: cos * x - sin * y, y: sin * x + cos * y };
+}
+
+/** The point `share` of the way from `from` to `to`. */
+export function mixPoints(from: Point, to: Point, share: number): Point {
+  'worklet';
+  return { x: interpolate(from.x, to.x, share), y: interpolate(from.y, to.y, share) };
 }

@@ -4,8 +4,7 @@
  * edge as it was held then. The survey does not use it.
  */
 import { BALL_RADIUS_M } from '@/lib/constants';
-import { distanceBetween, turnPoint } from '@/lib/maths/point';
-import { interpolate } from '@/lib/maths/scalar';
+import { distanceBetween, mixPoints, turnPoint } from '@/lib/maths/point';
 import { lensOf } from '@/lib/vision/lens';
 import type { FrameReport } from '@/types/camera';
 import type { Point } from '@/types/geometry';
@@ -52,14 +51,12 @@ export class Trail {
       ? turnPoint({ x: move.shiftY * toMps, y: move.shiftX * toMps }, this.headingRad)
       : this.velocityMps;
     const share = Math.min(1, elapsedS / SPEED_SETTLING_S);
-    this.velocityMps = {
-      x: interpolate(this.velocityMps.x, x, share),
-      y: interpolate(this.velocityMps.y, y, share),
-    };
+    this.velocityMps = mixPoints(this.velocityMps, { x, y }, share);
     this.place = { x: this.place.x + x * elapsedS, y: this.place.y + y * elapsedS };
-    if (distanceBetween(this.place, this.points[this.points.length - 1]) >= SAMPLE_SPACING_M) {
-      this.points = [...this.points, this.place];
-    }
+
+    const last = this.points[this.points.length - 1];
+    const stepShare = SAMPLE_SPACING_M / distanceBetween(this.place, last);
+    if (stepShare <= 1) this.points = [...this.points, mixPoints(last, this.place, stepShare)];
   }
 
   reachCup(): void {

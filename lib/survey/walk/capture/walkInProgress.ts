@@ -102,6 +102,8 @@ export class WalkInProgress {
 
   takeReport(report: FrameReport<WalkFindings>): void {
     if (this.outcome || this.samples.length < 2) return;
+    const isResized = this.report?.frame.width !== report.frame.width;
+    if (isResized && this.step !== 'mark') return this.fail('lost');
     this.report = report;
     this.reportedAtS = this.nowS;
     this.keyFrames.add(report.findings, report.frame.timeS, this.nowS);

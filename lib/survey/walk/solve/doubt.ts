@@ -1,19 +1,25 @@
 /** How far a walk's survey may be out. Every figure is a standard deviation, and they add in quadrature. */
-import { mean, sum } from 'simple-statistics';
+import { mean, median, sum } from 'simple-statistics';
+import { magnitude } from '@/lib/maths/vector';
 import type { SurveyDoubt } from '@/types/read';
 import type { Way } from './ends';
-import { strideDurationS, type WalkModel } from './model';
+import { followedStrides, rayPairsOf, strideDurationS, type WalkModel } from './model';
 import type { Station } from './stations';
+import { spotOf } from './stride';
 
 /** A clean walk does better than these in simulation, but no real green has yet shown that. */
 const LEAST_GRADE_PCT = 0.12;
 const LEAST_LENGTH_SHARE = 0.008;
 /** A fit hides about half of a rough sensor's error in its own unknowns. */
 const HIDDEN_MISFIT = 2;
+/** Blur, or a lens that the model doesn't fit, leaves tracks this far out for each 1% of false grade. */
+const MISFIT_PX_PER_PCT = 0.8;
+/** The longest strides, which shape the map most, stand for the rest. */
+const SAMPLED_STRIDES = 16;
 
-/** The phone's own error, where no way back cancels it. Once learnt, it still drifts with warmth. */
-const NEW_PHONE_PCT = 1.5;
+/** What is left of the phone's own error where no way back cancels it. It drifts with warmth. */
 const KNOWN_PHONE_PCT = 0.25;
+const NEW_PHONE_PCT = 1.5;
 
 /** A green's grade changes by about this in a metre that the camera did not see. */
 const UNSEEN_PCT_PER_M = 0.6;
@@ -25,6 +31,20 @@ const LOST_M_PER_S = 0.04;
 /** How well a golfer centres the ring on something that it does not lock on. */
 const UNSEEN_END_M = 0.1;
 
+function trackMisfitPx(model: WalkModel): number {
+  const pairsAt = rayPairsOf(model);
+  const spots = followedStrides(model)
+    .sort((a, b) => magnitude(b.stride.move) - magnitude(a.stride.move))
+    .slice(0, SAMPLED_STRIDES)
+    .flatMap(({ stride, index }) => pairsAt(index).map((pair) => spotOf(pair, stride)));
+  return median(spots.map(({ misfitX, misfitY }) => Math.hypot(misfitX, misfitY)));
+}
+
+/** 0 where the phone saw all the turf from two opposite headings, and 1 where from one only. */
+export function uncancelledShare(stations: Station[]): number {
+  return mean(stations.map(({ phoneRight }) => Math.hypot(phoneRight.x, phoneRight.y)));
+}
+
 /** `stations` are the means of the ways. `isKnown` says that this walk or an earlier one measured the phone. */
 export function doubtOf(
   model: WalkModel,
@@ -33,8 +53,10 @@ export function doubtOf(
   lengthM: number,
   isKnown: boolean,
 ): SurveyDoubt {
-  const uncancelled = mean(
-    stations.map(({ phoneRight }) => Math.hypot(phoneRight.x, phoneRight.y)),
+  const fitPct = Math.max(
+    LEAST_GRADE_PCT,
+    100 * HIDDEN_MISFIT * model.misfit.grade,
+    trackMisfitPx(model) / MISFIT_PX_PER_PCT,
   );
   const unseenM = mean(stations.map(({ x }) => Math.max(0, Math.abs(x) - SEEN_ASIDE_M)));
   const lostS = sum(
@@ -42,8 +64,8 @@ export function doubtOf(
   );
   return {
     sideGradePct: Math.hypot(
-      Math.max(LEAST_GRADE_PCT, 100 * HIDDEN_MISFIT * model.misfit.grade),
-      uncancelled * (isKnown ? KNOWN_PHONE_PCT : NEW_PHONE_PCT),
+      fitPct,
+      uncancelledShare(stations) * (isKnown ? KNOWN_PHONE_PCT : NEW_PHONE_PCT),
       unseenM * UNSEEN_PCT_PER_M,
       lostS * LOST_PCT_PER_S,
     ),

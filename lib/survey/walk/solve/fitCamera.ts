@@ -7,7 +7,7 @@
 import { LeastSquares } from '@/lib/maths/leastSquares';
 import { magnitude } from '@/lib/maths/vector';
 import type { Camera } from './camera';
-import { rayPairsOf, type WalkModel } from './model';
+import { followedStrides, rayPairsOf, type FollowedStride, type WalkModel } from './model';
 import {
   spotOf,
   startStrideFit,
@@ -47,10 +47,9 @@ function isStandstill({ move }: Stride): boolean {
   return magnitude(move) < STANDSTILL_MOVE;
 }
 
-function chooseStrides({ strides, walk }: WalkModel): { stride: Stride; index: number }[] {
-  const nearestFirst = strides
-    .flatMap((stride, index) => (stride ? [{ stride, index }] : []))
-    .sort((a, b) => Math.abs(a.index - walk.holeIndex) - Math.abs(b.index - walk.holeIndex));
+function chooseStrides(model: WalkModel): FollowedStride[] {
+  const fromCup = ({ index }: FollowedStride): number => Math.abs(index - model.walk.holeIndex);
+  const nearestFirst = followedStrides(model).sort((a, b) => fromCup(a) - fromCup(b));
   return [
     ...nearestFirst.filter(({ stride }) => !isStandstill(stride)).slice(0, ENOUGH_WALKING_STRIDES),
     ...nearestFirst.filter(({ stride }) => isStandstill(stride)).slice(0, ENOUGH_STANDSTILLS),

@@ -40,6 +40,15 @@ export function keyPoses({ walk, camera, reckoning }: WalkModel): Pose[] {
   return walk.keyFrames.map(({ timeS }) => reckoning(timeS + camera.clockOffsetS));
 }
 
+export interface FollowedStride {
+  stride: Stride;
+  index: number;
+}
+
+export function followedStrides({ strides }: WalkModel): FollowedStride[] {
+  return strides.flatMap((stride, index) => (stride ? [{ stride, index }] : []));
+}
+
 export function strideDurationS({ keyFrames }: Walk, index: number): number {
   return keyFrames[index + 1].timeS - keyFrames[index].timeS;
 }

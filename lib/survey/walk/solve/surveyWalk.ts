@@ -5,7 +5,7 @@ import type { Outcome } from '@/types/outcome';
 import type { SlopeSample, Survey } from '@/types/read';
 import { lengthProblem, type LengthProblem } from '../../lengthProblem';
 import { SAMPLE_SPACING_M, type Walk } from '../walk';
-import { doubtOf } from './doubt';
+import { doubtOf, uncancelledShare } from './doubt';
 import { lengthOf, waysOf, type Way } from './ends';
 import { fitWalk } from './fitWalk';
 import { groundPointsOf } from './ground';
@@ -20,7 +20,10 @@ const FIT_SHARE = 0.85;
 /** Either side of the middle of the turf that was seen, and well inside it. */
 const LANES_M = [-0.3, 0, 0.3];
 
-export type SurveyFault = LengthProblem | 'unreadable';
+/** An unmeasured phone's own error is as large as a green's slope, so most of it has to cancel. */
+const MOST_UNCANCELLED = 0.5;
+
+export type SurveyFault = LengthProblem | 'notTurned' | 'unreadable';
 
 export interface WalkSurvey {
   survey: Survey;
@@ -72,7 +75,11 @@ export function* surveyWalk(
   const stations = rows.map((row) =>
     withoutFalseGrade(meanStation(row), falseGrade ?? { x: 0, y: 0 }),
   );
-  const doubt = doubtOf(model, ways[0], stations, lengthM, (calibration ?? known) !== null);
+  const isKnown = (calibration ?? known) !== null;
+  if (!isKnown && uncancelledShare(stations) > MOST_UNCANCELLED)
+    return { ok: false, problem: 'notTurned' };
+
+  const doubt = doubtOf(model, ways[0], stations, lengthM, isKnown);
   const survey = { lengthM, samples: stations.flatMap(samplesAt), doubt };
   return { ok: true, value: { survey, calibration } };
 }
