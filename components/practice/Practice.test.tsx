@@ -13,7 +13,6 @@ async function pressEach(...names) {
 
 async function guessFourCmRight() {
   await pressEach('Move aim right', 'Move aim right', 'Reveal');
-  await pass(1);
 }
 
 describe('tries', () => {
@@ -150,7 +149,6 @@ describe('Guess first', () => {
     await renderApp({ url: '/demo' });
     await press('Guess first', 'switch');
     await press('Next putt');
-    await pass(1);
     await press('Sidehill', 'radio');
     expect(screen.getByLabelText(READ)).toBeOnTheScreen();
   });
@@ -176,7 +174,6 @@ describe('Discard', () => {
   test('takes the tries with the read, once confirmed', async () => {
     const { store } = await openResult();
     await pressEach('Made', 'Discard');
-    await pass(1);
     await press('Discard read and tries');
     expect(store.getState()).toMatchObject({ reads: [], tries: [] });
   });

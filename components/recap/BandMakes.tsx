@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUnits } from '@/components/app/useUnits';
 import { SPACE, themedStyles } from '@/components/ui/theme';
-import { formatDistanceBand } from '@/lib/rounds/bands';
-import { makesByDistance } from '@/lib/rounds/totals';
+import { makeRatesByDistance } from '@/lib/stats/makeRates';
+import { bandName } from '@/lib/stats/words';
 import type { Putt } from '@/types/round';
 import { CardText } from './CardText';
 
@@ -15,8 +15,8 @@ export function BandMakes({ putts }: { putts: Putt[] }): ReactNode {
       <CardText variant="caps" tone="accent" style={styles.title}>
         Putts made
       </CardText>
-      {makesByDistance(putts).map(({ band, madeCount, struckCount }) => {
-        const name = formatDistanceBand(band, units);
+      {makeRatesByDistance(putts).map(({ band, madeCount, struckCount }) => {
+        const name = bandName(band, units);
         return (
           <View
             key={name}

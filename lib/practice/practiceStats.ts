@@ -1,5 +1,4 @@
-import { groupByDistance } from '@/lib/stats/bandGroups';
-import { makeRateOf, type MakeRate } from '@/lib/stats/makeRates';
+import { makeRatesByDistance, type MakeRate } from '@/lib/stats/makeRates';
 import { missPatternOf, type MissPattern } from '@/lib/stats/missPattern';
 import type { Guess, PracticeTry } from '@/types/practice';
 import { eyeOf, judgedGuesses, type Eye } from './eye';
@@ -15,7 +14,7 @@ export function practiceStats(tries: PracticeTry[], guesses: Guess[]): PracticeS
   const strokes = tries.map(({ lengthM, outcome }) => ({ startDistM: lengthM, outcome }));
   const judged = judgedGuesses(guesses);
   return {
-    byDistance: groupByDistance(strokes).map(makeRateOf),
+    byDistance: makeRatesByDistance(strokes),
     misses: missPatternOf(tries),
     judgedGuessCount: judged.length,
     eye: eyeOf(judged),

@@ -1,6 +1,7 @@
 import { newCard, playedCard } from '@/dev/testing/scorecards';
+import { makeRatesByDistance } from '@/lib/stats/makeRates';
 import { endHole, logOutcome } from './play';
-import { bestPutt, makesByDistance, roundTotals } from './totals';
+import { bestPutt, roundTotals } from './totals';
 
 const feet = (...lengthsFt) => lengthsFt.map((lengthFt) => lengthFt * 0.3048);
 
@@ -35,7 +36,7 @@ describe('a given putt', () => {
   });
 
   test('stays out of the makes', () => {
-    expect(makesByDistance(card.putts).map(({ struckCount }) => struckCount)).toEqual([
+    expect(makeRatesByDistance(card.putts).map(({ struckCount }) => struckCount)).toEqual([
       0, 0, 1, 0, 0,
     ]);
   });

@@ -3,7 +3,6 @@
  * charged with the putts expected from its leave, so walking away from one hides no loss.
  */
 import type { Putt, Scorecard } from '@/types/round';
-import { DISTANCE_BANDS, distanceBandOf, type DistanceBand } from './bands';
 
 export interface RoundTotals {
   /** Holes with a putt, a chip-in or a pick-up. */
@@ -30,23 +29,8 @@ export function roundTotals({ round, putts }: Scorecard): RoundTotals {
 }
 
 /** A given putt counts a stroke, but says nothing of how well the golfer holes out. */
-export function wasStruck({ outcome }: Putt): boolean {
+export function wasStruck({ outcome }: Pick<Putt, 'outcome'>): boolean {
   return outcome !== 'given';
-}
-
-export interface BandMakes {
-  band: DistanceBand;
-  madeCount: number;
-  struckCount: number;
-}
-
-export function makesByDistance(putts: Putt[]): BandMakes[] {
-  const struck = putts.filter(wasStruck);
-  return DISTANCE_BANDS.map((band) => {
-    const inBand = struck.filter(({ startDistM }) => distanceBandOf(startDistM) === band);
-    const madeCount = inBand.filter(({ outcome }) => outcome === 'made').length;
-    return { band, madeCount, struckCount: inBand.length };
-  });
 }
 
 /** The struck putt that gained the most, which may be a good lag. */

@@ -1,9 +1,10 @@
 import { tourOnePuttPct } from '@/lib/rounds/expectedPutts';
+import { wasStruck } from '@/lib/rounds/totals';
 import type { Putt } from '@/types/round';
-import type { Band, BandGroup } from './bandGroups';
+import { groupByDistance, type Band, type BandGroup } from './bandGroups';
 import { sumOf } from './lists';
 
-/** A putt that was struck, in a round or in practice. */
+/** A putt in a round, or a try in practice. */
 type Stroke = Pick<Putt, 'startDistM' | 'outcome'>;
 
 export interface MakeRate {
@@ -21,4 +22,8 @@ export function makeRateOf({ band, putts }: BandGroup<Stroke>): MakeRate {
     madeCount: putts.filter(({ outcome }) => outcome === 'made').length,
     tourMadeCount: sumOf(putts, ({ startDistM }) => tourOnePuttPct(startDistM) / 100),
   };
+}
+
+export function makeRatesByDistance(strokes: Stroke[]): MakeRate[] {
+  return groupByDistance(strokes.filter(wasStruck)).map(makeRateOf);
 }
