@@ -1,9 +1,9 @@
 /** What is wrong with a walk at this moment. It is a warning at first, and ends the walk if it lasts. */
 import { RAD_PER_DEG } from '@/lib/constants';
-import type { WalkFindings } from '../track/walkJob';
+import type { Blindness, WalkFindings } from '../track/walkJob';
 import type { Handling } from './handling';
 
-export type Trouble = 'dark' | 'faint' | 'lost' | 'running' | 'notFlat';
+export type Trouble = Blindness | 'lost' | 'running' | 'notFlat';
 
 /** How long each may last. The sensors alone carry the path for 2 s, to within a few centimetres. */
 export const PATIENCE_S: Record<Trouble, number> = {
@@ -20,9 +20,6 @@ const MOST_TILT_RAD = 30 * RAD_PER_DEG;
 const MOST_SPEED_MPS = 2.4;
 /** A run may blur the turf too much to show a speed, but it bounces the phone as no walk does. */
 const MOST_BOUNCE_MPS2 = 4;
-/** In grey levels. These only name the cause once the turf is lost. */
-const LEAST_BRIGHTNESS = 30;
-const LEAST_CONTRAST = 2;
 
 /** `findings` is null where the camera has stopped giving frames. */
 export function troubleOf(
@@ -33,7 +30,5 @@ export function troubleOf(
   if (handling.up[2] < Math.cos(MOST_TILT_RAD)) return 'notFlat';
   if (speedMps > MOST_SPEED_MPS || handling.bounceMps2 > MOST_BOUNCE_MPS2) return 'running';
   if (!findings) return 'lost';
-  if (findings.move) return null;
-  if (findings.brightness < LEAST_BRIGHTNESS) return 'dark';
-  return findings.contrast < LEAST_CONTRAST ? 'faint' : 'lost';
+  return findings.move ? null : (findings.blindness ?? 'lost');
 }

@@ -16,6 +16,12 @@ import { sightTarget, type Sighting } from './sightTarget';
 const BRIGHTNESS_STRIDE_PX = 251;
 /** The golfer may have stopped while the turf was lost, so each lost frame expects less movement. */
 const LOST_MOVE_SHARE = 0.7;
+/** In grey levels. Below these, what is followed may be the sensor's own grain, which stands still. */
+const LEAST_BRIGHTNESS = 25;
+const LEAST_CONTRAST = 1.5;
+
+/** Why a frame shows no turf to follow. */
+export type Blindness = 'dark' | 'faint';
 
 /** Where one spot of turf is in a frame. It keeps its id for as long as it is followed. */
 export interface Track extends Point {
@@ -30,9 +36,7 @@ export interface WalkFindings {
   move: PictureMove | null;
   ball: Sighting | null;
   cup: Sighting | null;
-  /** In grey levels. They tell why turf can't be followed. */
-  brightness: number;
-  contrast: number;
+  blindness: Blindness | null;
 }
 
 interface Tracker {
@@ -47,6 +51,12 @@ function brightnessOf({ pixels }: ReducedLuma): number {
   let sum = 0;
   for (let index = 0; index < pixels.length; index += BRIGHTNESS_STRIDE_PX) sum += pixels[index];
   return sum / Math.ceil(pixels.length / BRIGHTNESS_STRIDE_PX);
+}
+
+function blindnessOf(image: ReducedLuma, contrast: number): Blindness | null {
+  'worklet';
+  if (brightnessOf(image) < LEAST_BRIGHTNESS) return 'dark';
+  return contrast < LEAST_CONTRAST ? 'faint' : null;
 }
 
 function startTracker(firstFrame: FrameInfo): Tracker {
@@ -70,7 +80,8 @@ function trackFrame(tracker: Tracker, frame: LumaFrame): WalkFindings {
   if (!found) tracker.movePerS = scaleMove(tracker.movePerS, LOST_MOVE_SHARE);
   else if (elapsedS > 0) tracker.movePerS = scaleMove(found.move, 1 / elapsedS);
   pool.followed = found ? found.kept : [];
-  const contrast = seedPatches(pool, image);
+  const blindness = blindnessOf(image, seedPatches(pool, image));
+  if (blindness) pool.followed = [];
 
   return {
     tracks: pool.followed.map(({ id, x, y }) => ({
@@ -85,8 +96,7 @@ function trackFrame(tracker: Tracker, frame: LumaFrame): WalkFindings {
     },
     ball: sightTarget(frame, 'ball'),
     cup: sightTarget(frame, 'cup'),
-    brightness: brightnessOf(image),
-    contrast,
+    blindness,
   };
 }
 
