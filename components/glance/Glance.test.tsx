@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { redirectSystemPath } from '@/app/+native-intent';
 import { pass, press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
 import { asStored, newCard, playedCard } from '@/dev/testing/scorecards';
 
@@ -10,6 +11,10 @@ jest.mock('expo-linking', () => ({
 }));
 
 const home = () => screen.queryByRole('heading', { name: 'Borrowline' });
+
+async function finishIntro() {
+  for (const button of ['Skip', 'Continue', 'Continue with 3 free reads']) await press(button);
+}
 
 const LINKS = [
   ['borrowline://read', 'Mark the ball'],
@@ -105,6 +110,12 @@ describe('from a cold start', () => {
     expect(home()).toBeOnTheScreen();
   });
 
+  test('a link waits for the intro', async () => {
+    await launchBy('borrowline://speed', { stored: { settings: { hasSeenIntro: false } } });
+    await finishIntro();
+    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+  });
+
   test('the read link obeys the paywall', async () => {
     await launchBy('borrowline://read', { stored: { settings: { freeReadsUsed: 3 } } });
     expect(screen.getByText('You’ve used your 3 free reads.')).toBeOnTheScreen();
@@ -147,6 +158,10 @@ describe('in the running app', () => {
     expect(home()).toBeOnTheScreen();
   });
 
+  test('the router doesn’t open a link a second time', () => {
+    expect(redirectSystemPath({ path: 'borrowline://read', initial: false })).toBeNull();
+  });
+
   test('a link to the open screen leaves it as it is', async () => {
     const app = await renderApp({ url: '/speed' });
     const label = screen.getByText('Stimp in use');
@@ -157,7 +172,7 @@ describe('in the running app', () => {
   test('a link waits for the intro', async () => {
     const app = await renderApp({ stored: { settings: { hasSeenIntro: false } } });
     await follow(app, 'borrowline://speed');
-    for (const button of ['Skip', 'Continue', 'Continue with 3 free reads']) await press(button);
+    await finishIntro();
     expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
   });
 

@@ -48,7 +48,7 @@ export function ShortcutGuide(): ReactNode {
 
   return (
     <Screen frame="header" footer={<Button label="Open Shortcuts" onPress={openShortcuts} />}>
-      <Stack.Screen options={{ title: 'One press to a read' }} />
+      <Stack.Screen options={{ title: 'Shortcuts' }} />
       <SectionTitle>Make the shortcut</SectionTitle>
       <Card kind="hero">
         <Text selectable variant="smallFigure" tone="accent" centred maxFontSizeMultiplier={1.4}>
