@@ -5,6 +5,7 @@ import { useServices } from '@/components/app/services';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { NumberedSteps } from '@/components/ui/NumberedSteps';
 import { SectionTitle } from '@/components/ui/ornaments';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -55,14 +56,7 @@ export function ShortcutGuide(): ReactNode {
           {linkTo('read')}
         </Text>
       </Card>
-      {STEPS.map((step, index) => (
-        <View key={step} accessible style={styles.line}>
-          <Text variant="figure" tone="accent">
-            {index + 1}
-          </Text>
-          <Text style={styles.words}>{step}</Text>
-        </View>
-      ))}
+      <NumberedSteps steps={STEPS} />
 
       <SectionTitle>Then run it</SectionTitle>
       {TRIGGERS.map(({ icon, title, text }) => (
