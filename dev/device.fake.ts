@@ -4,6 +4,7 @@ import type { Device, HapticCue } from '@/types/services';
 export class FakeDevice implements Device {
   platform: Device['platform'] = 'ios';
   regionCode: string | null = 'SE';
+  isNewPhone = false;
   readonly haptics: HapticCue[] = [];
   settingsOpenedCount = 0;
   wakeLockCount = 0;
@@ -12,6 +13,8 @@ export class FakeDevice implements Device {
 
   private isInFront = true;
   private readonly listeners = new Set<() => void>();
+
+  isFirstLaunch = async (): Promise<boolean> => this.isNewPhone;
 
   isForeground = (): boolean => this.isInFront;
 

@@ -5,6 +5,7 @@ import { dataRequested } from '@/store/persistence/thunks';
 import type { SamplesByRead } from '@/store/samples';
 import type { StoredData } from '@/store/storedData';
 import { FakeBilling } from './billing.fake';
+import { FakeDevice } from './device.fake';
 import { FakeStorage } from './storage.fake';
 
 /** A phone's storage that holds this data, written as the app writes it. */
@@ -18,10 +19,13 @@ export async function storageHolding(
 }
 
 /** The app without its screens, launched on this storage, for tests and benchmarks. */
-export async function launchStore(storage: FakeStorage): Promise<AppStore> {
+export async function launchStore(
+  storage: FakeStorage,
+  device = new FakeDevice(),
+): Promise<AppStore> {
   const now = (): Date => new Date();
   const newId = (): string => crypto.randomUUID();
-  const store = createStore({ now, newId, storage, billing: new FakeBilling(now) });
+  const store = createStore({ now, newId, storage, device, billing: new FakeBilling(now) });
   await store.dispatch(dataRequested());
   return store;
 }

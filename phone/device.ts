@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
@@ -14,6 +15,14 @@ const HAPTICS: Record<HapticCue, () => Promise<void>> = {
 export const device: Device = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
   regionCode: getLocales()[0].regionCode,
+
+  // The mark is in the cache, because neither system backs that up.
+  async isFirstLaunch() {
+    const mark = new File(Paths.cache, 'has-launched');
+    if (mark.exists) return false;
+    mark.create();
+    return true;
+  },
 
   // iOS is "inactive" under its own permission prompts, which must not count as leaving.
   isForeground: () => AppState.currentState !== 'background',

@@ -34,7 +34,7 @@ const reducer = combineReducers({
   storageStatus: storageStatusSlice.reducer,
 });
 
-export type StoreServices = Pick<Services, 'now' | 'newId' | 'storage' | 'billing'>;
+export type StoreServices = Pick<Services, 'now' | 'newId' | 'storage' | 'billing' | 'device'>;
 
 /** What thunks are handed as their third argument. */
 type ThunkServices = StoreServices & { archive: Archive };

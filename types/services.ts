@@ -21,6 +21,8 @@ export interface Device {
   platform: 'ios' | 'android';
   /** ISO 3166 code of the phone's region. */
   regionCode: string | null;
+  /** True once on each phone, even one restored from a backup, and once after its cache is cleared. */
+  isFirstLaunch(): Promise<boolean>;
   isForeground(): boolean;
   /** Returns the function that stops listening. */
   onForegroundChange(listener: () => void): () => void;

@@ -1,10 +1,11 @@
+import { calibrationChanged, UNCALIBRATED } from '../calibration';
 import type { AppThunk } from '../createStore';
 import { dataErased, dataLoaded } from '../storedData';
 import { isLoaded, storageStatusChanged } from './status';
 
 /** Loads the stored data: at launch, and again after a failure. */
 export function dataRequested(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { archive, now }) => {
+  return async (dispatch, getState, { archive, device, now }) => {
     const { storageStatus } = getState();
     if (storageStatus === 'loading' || isLoaded(storageStatus)) return;
     dispatch(storageStatusChanged('loading'));
@@ -14,6 +15,9 @@ export function dataRequested(): AppThunk<Promise<void>> {
       return;
     }
     dispatch(dataLoaded(loaded));
+    // A backup brings the old phone's calibration with it, which would tilt every read on this one.
+    const mayBeNewPhone = await device.isFirstLaunch().catch(() => true);
+    if (mayBeNewPhone) dispatch(calibrationChanged(UNCALIBRATED));
     dispatch(storageStatusChanged('saved'));
   };
 }
