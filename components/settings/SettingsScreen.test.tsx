@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
 import { asStored, playedCard } from '@/dev/testing/scorecards';
 import version1 from '@/store/persistence/version1.fixture.json';
@@ -65,6 +65,13 @@ test('cancelling Delete all data deletes nothing', async () => {
   const { store } = await openSettings({ stored: ONE_ROUND });
   await press('Delete all data');
   await press('Cancel');
+  expect(store.getState()).toMatchObject(ONE_ROUND);
+});
+
+test('a double tap on Delete all data deletes nothing', async () => {
+  const { store } = await openSettings({ stored: ONE_ROUND });
+  await press('Delete all data');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete everything' }));
   expect(store.getState()).toMatchObject(ONE_ROUND);
 });
 

@@ -3,6 +3,7 @@ import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { useIsMotionReduced } from './reducedMotion';
 import { Text } from './Text';
@@ -77,7 +78,9 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onCancel}>
       <Text tone="secondary">{message}</Text>
-      <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
+      <DoubleTapGuard step={title}>
+        <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
+      </DoubleTapGuard>
       <Button kind="quiet" label="Cancel" onPress={onCancel} />
     </Sheet>
   );
