@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useServices } from '@/components/app/services';
 import { useUnits } from '@/components/app/useUnits';
+import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Card } from '@/components/ui/Card';
 import { Choices, type Choice } from '@/components/ui/Choices';
@@ -69,10 +70,13 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/shortcuts')}
         />
       )}
+      <Card>
+        <GuessFirstSwitch />
+      </Card>
       <ActionCard
         icon="locate-outline"
         title="Recalibrate"
-        hint="After a new case or a new phone"
+        hint="After changing the phone’s case"
         onPress={recalibrate}
       />
       <ActionCard
