@@ -55,7 +55,7 @@ export function StimpFigure({ label, stimpFt }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((palette) => ({
-  card: { flexGrow: 1, maxHeight: 300, justifyContent: 'space-around', gap: 0 },
+  card: { flexGrow: 1, maxHeight: 240, justifyContent: 'space-around', gap: 0 },
   figure: { flexDirection: 'row', alignItems: 'baseline', alignSelf: 'center', gap: SPACE.small },
   scale: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   ticks: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -30,6 +30,8 @@ const FINE_REACH = 0.2;
 const LEAST_REACH_PX = 2;
 /** A lens spreads an edge over about this many pixels each way. */
 const EDGE_SPREAD_PX = 2;
+/** The blur of a pixel's own width (1/12) and of sampling between pixels (1/6), as a variance. */
+const PIXEL_BLUR_PX2 = 0.25;
 /** A smaller step in grey levels is the turf's own grain. */
 const LEAST_EDGE_STEP = 10;
 /** An edge this near the ellipse is on it: a share of the radius, or half a pixel if that is more. */
@@ -107,6 +109,8 @@ function findEdges(
   reach: number,
 ): Edge[] {
   'worklet';
+  // Blur draws a curved edge inward, which matters for a far ball.
+  const shrinkagePx = PIXEL_BLUR_PX2 / (2 * near.radiusYPx);
   const edges: Edge[] = [];
   for (let spoke = 0; spoke < spokeCount; spoke++) {
     const cos = Math.cos((2 * Math.PI * spoke) / spokeCount);
@@ -120,7 +124,7 @@ function findEdges(
     if (!profile) continue;
     const { at, step } = steepestFall(profile, shade === 'lighter' ? 1 : -1);
     if (step < LEAST_EDGE_STEP) continue;
-    edges.push({ cos, sin, distance: (startPx + at) / radiusPx, step });
+    edges.push({ cos, sin, distance: (startPx + at + shrinkagePx) / radiusPx, step });
   }
   return edges;
 }
