@@ -1,19 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, renderApp } from '@/dev/testing/renderApp';
-
-const round = (id, status) => ({
-  id,
-  startedAt: '2026-05-01T09:00:00.000Z',
-  endedAt: null,
-  courseName: null,
-  status,
-  stimpFt: 10,
-  mode: 'withReads',
-  startHole: 1,
-  currentHole: 1,
-  holeEndings: [],
-  draft: null,
-});
+import { newCard } from '@/dev/testing/scorecards';
 
 const PAST_ROLL = {
   id: 'past',
@@ -39,7 +26,7 @@ test('one tap on a preset stores a measurement', async () => {
 });
 
 test('a new speed reaches the active round and no finished one', async () => {
-  const rounds = [round('old', 'finished'), round('today', 'active')];
+  const rounds = [newCard({ id: 'old', status: 'finished' }).round, newCard().round];
   const { store } = await renderApp({ url: '/speed', stored: { rounds } });
   await press('Slow, 8 ft', 'radio');
   expect(store.getState().rounds.map(({ stimpFt }) => stimpFt)).toEqual([10, 8]);

@@ -13,7 +13,7 @@ import { fitParabola } from './parabola';
  */
 const STRETCH_START = 0.22;
 const STRETCH_END = 0.72;
-/** About a third of what 30 frames a second gives. */
+/** Thirty frames a second gives at least twice as many. */
 const LEAST_SIGHTINGS = 12;
 
 /** Null where too little of the stretch was seen. */

@@ -5,7 +5,8 @@
  */
 import type { LumaImage } from '@/types/camera';
 import type { Point } from '@/types/geometry';
-import { clarityOf, measureDisc, type Disc, type Ellipse } from './measureDisc';
+import type { Ellipse } from './findEdges';
+import { clarityOf, measureDisc, type Disc } from './measureDisc';
 import { scanForBlobs, type Candidate, type DiscSearch, type PixelWindow } from './scanForBlobs';
 
 export type { DiscSearch, PixelWindow };

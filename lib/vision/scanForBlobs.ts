@@ -4,7 +4,7 @@
  */
 import type { LumaImage } from '@/types/camera';
 import type { Point } from '@/types/geometry';
-import type { Ellipse, Shade } from './measureDisc';
+import type { Ellipse, Shade } from './findEdges';
 
 /** A box of pixels. It may overhang the image. */
 export interface PixelWindow {
