@@ -15,6 +15,13 @@ test.each([
   ['2 yards', 'm', 1.8288],
   [',75', 'm', 0.75],
   ['２．５', 'm', 2.5],
+  ['2, 5', 'm', 2.5],
+  ['2m50', 'ft', 2.5],
+  ['1 m 05 cm', 'm', 1.05],
+  ['2½', 'ft', 0.762],
+  ['2 1/2 ft', 'm', 0.762],
+  ['8 ft, 6 in', 'm', 2.5908],
+  ['80 cm.', 'm', 0.8],
 ])('%s, with units set to %s, is %d m', (text, units, lengthM) => {
   expect(parseDistance(text, units, LIMITS)).toEqual({
     ok: true,
@@ -28,6 +35,7 @@ test.each([
   ['-2', /negative/],
   ['six feet', /in figures/],
   ['8 6', /one distance/],
+  ['2m5', /one distance/],
   ['1.2.3', /in figures/],
   ['1e1', /in figures/],
   [`8'13"`, /inches stop at 11/],

@@ -14,26 +14,33 @@ const NUMBER = String.raw`(\d+[.,]?\d*|[.,]\d+)`;
 const FEET = String.raw`(?:'|ft\.?|foot|feet)`;
 const INCHES = String.raw`(?:"|''|in\.?|ins|inch|inches)`;
 
-const FEET_AND_INCHES = new RegExp(String.raw`^(\d+) ?${FEET}[ -]?${NUMBER} ?${INCHES}?$`);
+const FEET_AND_INCHES = new RegExp(String.raw`^(\d+) ?${FEET},?[ -]?${NUMBER} ?${INCHES}?$`);
+/** "2m50". It takes two digits, since "2m5" could be 2.5 m or 2.05 m. */
+const METRES_AND_CENTIMETRES = /^(\d+) ?m ?(\d\d)(?: ?cm)?$/;
 const FIGURE_AND_UNIT = new RegExp(`^${NUMBER} ?(.*)$`);
 
 const UNIT_LENGTHS_M: [spelling: RegExp, lengthM: number][] = [
   [/^(m\.?|metres?|meters?)$/, 1],
-  [/^(cm|centimetres?|centimeters?)$/, 0.01],
+  [/^(cm\.?|centimetres?|centimeters?)$/, 0.01],
   [new RegExp(`^${FEET}$`), M_PER_FT],
   [new RegExp(`^${INCHES}$`), M_PER_INCH],
-  [/^(yds?|yards?)$/, 3 * M_PER_FT],
+  [/^(yds?\.?|yards?)$/, 3 * M_PER_FT],
 ];
 
 const EXAMPLES: Record<Units, string> = { ft: `8, 8.5 ft or 8'6"`, m: '2.5, 2,5 m or 80 cm' };
 
-/** Evens out case, spaces, full-width digits, and the curly quotes that phone keyboards put in. */
+/**
+ * Evens out case, spaces, halves and full-width digits, and what phone keyboards put in: curly
+ * quotes, and a space after the decimal mark.
+ */
 function tidy(text: string): string {
   return text
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]/g, '"')
+    .replace(/ ?½| 1\/2\b/, '.5')
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
+    .replace(/(\d[.,]) (\d)/, '$1$2')
     .trim()
     .toLowerCase();
 }
@@ -48,6 +55,9 @@ function toMetres(text: string, units: Units): Outcome<number, string> {
     if (toNumber(inches) >= 12) return { ok: false, problem: 'After feet, inches stop at 11.' };
     return { ok: true, value: toNumber(feet) * M_PER_FT + toNumber(inches) * M_PER_INCH };
   }
+  const [, metres, centimetres] = METRES_AND_CENTIMETRES.exec(text) ?? [];
+  if (metres) return { ok: true, value: toNumber(`${metres}.${centimetres}`) };
+
   const [, figure, unit] = FIGURE_AND_UNIT.exec(text) ?? [];
   const known = UNIT_LENGTHS_M.find(([spelling]) => spelling.test(unit || units));
   if (!figure || !known) {
