@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReadsLeft } from '@/components/access/useAccess';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { RoundBanner } from '@/components/round/RoundBanner';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { Emblem } from '@/components/ui/Emblem';
@@ -9,14 +10,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
-import { useAppSelector } from '@/store/hooks';
 import { selectActiveScorecard } from '@/store/rounds';
 import { NewRead } from './NewRead';
 import { RecentReads } from './RecentReads';
 import { SpeedHero } from './SpeedHero';
 
 export function HomeScreen(): ReactNode {
-  const activeCard = useAppSelector(selectActiveScorecard);
+  const activeCard = useShownSelector(selectActiveScorecard);
   return (
     <Screen frame="tab">
       <Masthead />

@@ -116,3 +116,25 @@ test('a golfer whose plan has lapsed can still log, finish and share the round',
   await tap('3 metres', 'Made', 'Finish', 'Finish round', 'Share');
   expect(standIns.sharing.shared).toHaveLength(1);
 });
+
+test.each([
+  ['Home', 'Demo green'],
+  ['Stats', 'Work on'],
+  ['Settings', 'Export putts'],
+])('logging a putt doesn’t render the %s tab again', async (tab, words) => {
+  const past = playedCard([[8, 2, 1, 0]], { id: 'past', status: 'finished' });
+  await renderApp({ isPaid: true, stored: asStored(past, newCard()) });
+  await press(tab, 'tab');
+  const text = screen.getByText(words);
+  await press('Round', 'tab');
+  const propsOfLastRender = text.props;
+  await tap('3 metres', 'Made');
+  expect(text.props).toBe(propsOfLastRender);
+});
+
+test('Home’s banner has caught up when the golfer comes back to it', async () => {
+  await renderApp({ isPaid: true, stored: asStored(newCard()) });
+  await tap(/Resume round, Hole 1/, '3 metres', 'Made');
+  await press('Home', 'tab');
+  expect(screen.getByText('Hole 2 · Heath Links')).toBeOnTheScreen();
+});

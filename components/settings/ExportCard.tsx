@@ -1,15 +1,15 @@
 import { useRef, type ReactNode } from 'react';
 import { useServices } from '@/components/app/services';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { ActionCard } from '@/components/ui/ActionCard';
 import { showToast } from '@/components/ui/toast';
 import { puttsCsv } from '@/lib/export/puttsCsv';
 import { scorecardsOf } from '@/lib/rounds/scorecards';
-import { useAppSelector } from '@/store/hooks';
 
 export function ExportCard(): ReactNode {
   const { sharing } = useServices();
-  const rounds = useAppSelector((state) => state.rounds);
-  const putts = useAppSelector((state) => state.putts);
+  const rounds = useShownSelector((state) => state.rounds);
+  const putts = useShownSelector((state) => state.putts);
   const isSharing = useRef(false);
 
   async function share(): Promise<void> {

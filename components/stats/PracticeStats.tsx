@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { GuessFirstSwitch } from '@/components/practice/GuessFirstSwitch';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/ornaments';
@@ -6,7 +7,6 @@ import { practiceStats } from '@/lib/practice/practiceStats';
 import { EyeCard } from './EyeCard';
 import { MakeRateChart } from './MakeRateChart';
 import { MissChart } from './MissChart';
-import { useShownSelector } from './useShownSelector';
 
 export function PracticeStats(): ReactNode {
   const tries = useShownSelector((state) => state.tries);

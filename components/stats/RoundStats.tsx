@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { Button } from '@/components/ui/Button';
 import { Choices, type Choice } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/Notice';
@@ -12,7 +13,6 @@ import { Headline } from './Headline';
 import { MakeRateChart } from './MakeRateChart';
 import { MissChart } from './MissChart';
 import { Trend } from './Trend';
-import { useShownSelector } from './useShownSelector';
 import { WorkOnList } from './WorkOnList';
 
 const ROUND_COUNTS: Choice<number>[] = [

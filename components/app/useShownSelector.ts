@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 
 /**
  * Selects from the store only while the screen is in sight, and otherwise keeps what it last showed.
- * A tab stays mounted, so without this every putt logged would work out the whole season again.
+ * A tab stays mounted, so without this every tap of a round would render it again.
  */
 export function useShownSelector<Value>(select: (state: AppState) => Value): Value {
   const store = useStore<AppState>();
