@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { GROW, Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
@@ -16,6 +15,7 @@ import { ClosedHolePad } from './ClosedHolePad';
 import { FinishSheet } from './FinishSheet';
 import { HoleHero } from './HoleHero';
 import { HoleStrip } from './HoleStrip';
+import { PadGuard } from './PadGuard';
 import { PuttPad } from './PuttPad';
 import { RoundHeader } from './RoundHeader';
 import { UndoButton } from './UndoButton';
@@ -55,10 +55,15 @@ export function ActiveRound({ card }: { card: Scorecard }): ReactNode {
     <Screen frame="tab" footer={footer}>
       <RoundHeader card={card} onFinish={() => setIsFinishing(true)} />
       <HoleStrip card={card} />
-      <DoubleTapGuard testID="putt-pad" step={step} style={styles.pad}>
+      <PadGuard testID="putt-pad" step={step} style={styles.pad}>
         <HoleHero card={card} />
-        {isOpen(hole) ? <PuttPad card={card} /> : <ClosedHolePad card={card} onFinish={finish} />}
-      </DoubleTapGuard>
+        {/* Each hole gets its own keys, so a tap queued on a busy phone can’t reach the next. */}
+        {isOpen(hole) ? (
+          <PuttPad key={hole.number} card={card} />
+        ) : (
+          <ClosedHolePad card={card} onFinish={finish} />
+        )}
+      </PadGuard>
       {isFinishing && (
         <FinishSheet card={card} onFinish={finish} onClose={() => setIsFinishing(false)} />
       )}

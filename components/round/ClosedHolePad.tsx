@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { clearHole } from '@/lib/rounds/edit';
 import { nextOpenHoleOf } from '@/lib/rounds/play';
 import { useAppDispatch } from '@/store/hooks';
 import { holeChosen } from '@/store/roundActions';
 import type { Scorecard } from '@/types/round';
+import { Prompt } from './Prompt';
 import { useRoundChange } from './useRoundChange';
 
 interface Props {
@@ -20,13 +19,9 @@ export function ClosedHolePad({ card, onFinish }: Props): ReactNode {
   const change = useRoundChange(card.round.id);
   const { currentHole } = card.round;
   const next = nextOpenHoleOf(card);
-  const message = next ? `Hole ${currentHole} is logged` : 'All 18 holes are logged';
-  useAnnouncement(message);
   return (
     <>
-      <Text variant="smallFigure" centred>
-        {message}
-      </Text>
+      <Prompt>{next ? `Hole ${currentHole} is logged` : 'All 18 holes are logged'}</Prompt>
       <Button
         kind="quiet"
         label={`Clear hole ${currentHole}`}

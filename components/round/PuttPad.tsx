@@ -3,7 +3,6 @@ import { useUnits } from '@/components/app/useUnits';
 import { Button } from '@/components/ui/Button';
 import { GROW, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatDistance, spoken } from '@/lib/format/distance';
 import {
@@ -21,6 +20,7 @@ import type { Scorecard } from '@/types/round';
 import { DistanceGrid } from './DistanceGrid';
 import { OutcomeCompass } from './OutcomeCompass';
 import { KEY_GROWTH_LIMIT, PadKey } from './PadKey';
+import { Prompt } from './Prompt';
 import { SlopeChoices } from './SlopeChoices';
 import { useRoundChange } from './useRoundChange';
 
@@ -93,15 +93,6 @@ export function PuttPad({ card }: { card: Scorecard }): ReactNode {
       />
       {hasLargeText && slope}
     </>
-  );
-}
-
-function Prompt({ children, spokenText }: { children: string; spokenText?: string }): ReactNode {
-  useAnnouncement(spokenText ?? children);
-  return (
-    <Text variant="smallFigure" centred aria-label={spokenText}>
-      {children}
-    </Text>
   );
 }
 

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -14,6 +13,7 @@ import type { Draft } from '@/types/round';
 import { DistanceGrid } from './DistanceGrid';
 import { OutcomeRow } from './OutcomeCompass';
 import type { StruckOutcome } from './OutcomeKey';
+import { PadGuard } from './PadGuard';
 import { KEY_GROWTH_LIMIT } from './PadKey';
 import { useRoundChange } from './useRoundChange';
 
@@ -44,7 +44,7 @@ export function ReadPuttPad({ roundId, draft }: Props): ReactNode {
   }
 
   return (
-    <DoubleTapGuard step={draft.miss ?? 'outcome'} style={styles.pad}>
+    <PadGuard step={draft.miss ?? 'outcome'} style={styles.pad}>
       <View style={styles.head}>
         <Text variant="row" maxFontSizeMultiplier={KEY_GROWTH_LIMIT} style={styles.question}>
           {leaveQuestion ?? `Hole ${draft.hole}. Where did it finish?`}
@@ -65,7 +65,7 @@ export function ReadPuttPad({ roundId, draft }: Props): ReactNode {
       ) : (
         <OutcomeRow onOutcome={chooseOutcome} />
       )}
-    </DoubleTapGuard>
+    </PadGuard>
   );
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { pass, press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
+import { AccessibilityInfo } from 'react-native';
+import { press, relaunchApp, renderApp } from '@/dev/testing/renderApp';
 import { asStored, newCard, playedCard } from '@/dev/testing/scorecards';
 import { surveySurface } from '@/lib/putt/surveySurface';
 import { readComputed } from '@/store/reads';
@@ -8,12 +9,20 @@ import { readComputed } from '@/store/reads';
 const openRound = (card = newCard(), settings = {}) =>
   renderApp({ url: '/round', isPaid: true, stored: { ...asStored(card), settings } });
 
-/** Presses each in turn, too slowly to be a double tap. */
 async function tap(...names) {
-  for (const name of names) {
-    await press(name);
-    await pass(0.5);
-  }
+  for (const name of names) await press(name);
+}
+
+/** Reads a 3 m putt across a 2% slope, in a round. */
+async function openResult() {
+  const { store, standIns } = await openRound();
+  standIns.simulator.change({ camera: 'denied' });
+  const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
+  await act(async () => router.push('/read'));
+  await act(async () =>
+    router.replace(`/result/${store.dispatch(readComputed(survey, 'level')).id}`),
+  );
+  return store;
 }
 
 async function typeDistance(text) {
@@ -38,14 +47,6 @@ test('a round starts on a recent course, at the chosen hole and in the chosen mo
     currentHole: 2,
     mode: 'logOnly',
   });
-});
-
-test('the second half of a double tap presses nothing', async () => {
-  const { store } = await openRound();
-  await press('3 metres');
-  await pass(0.2);
-  fireEvent.press(screen.getByRole('button', { name: 'Made' }));
-  expect(store.getState().putts).toEqual([]);
 });
 
 test('a distance typed in feet and inches is understood when the units are metres', async () => {
@@ -86,15 +87,18 @@ test('Log only offers no read and no live strokes gained', async () => {
 });
 
 test('a read putt is logged on its Result with its length, slope and break', async () => {
-  const { store, standIns } = await openRound();
-  standIns.simulator.change({ camera: 'denied' });
-  const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
-  await act(async () => router.push(`/result/${store.dispatch(readComputed(survey, 'level')).id}`));
+  const store = await openResult();
   await tap('Missed left', '0.5 metres');
   expect(store.getState().putts).toMatchObject([
     { startDistM: 3, slopeBand: 'moderate', breakDir: 'left', outcome: 'left', leaveDistM: 0.5 },
   ]);
   expect(screen.getByText('Putt 2 from 0.5 m')).toBeOnTheScreen();
+});
+
+test('the round doesn’t talk over a Result for a screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await openResult();
+  expect(announce).not.toHaveBeenCalledWith('Putt 1 from 3 metres');
 });
 
 test('editing a putt in other units leaves its distances exact', async () => {

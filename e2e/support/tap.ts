@@ -2,6 +2,7 @@
 export async function tap(page, ...names) {
   for (const name of names) {
     await page.waitForFunction(() => {
+      if (document.querySelector('[data-testid=pad-cover]')) return false;
       const pad = document.querySelector('[data-testid=putt-pad]');
       return !pad || getComputedStyle(pad).pointerEvents !== 'none';
     });
