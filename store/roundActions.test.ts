@@ -11,6 +11,7 @@ import {
   roundStarted,
 } from './roundActions';
 import { selectScorecard } from './rounds';
+import { speedChosen } from './speed';
 import { dataLoaded } from './storedData';
 
 const READ = { id: 'read', lengthM: 4, breakDir: 'left', roundPuttId: null };
@@ -54,6 +55,14 @@ test('undo still takes back the last putt after a relaunch', () => {
   const { dispatch, card } = open();
   dispatch(changeUndone('round'));
   expect(card().putts.map(({ outcome }) => outcome)).toEqual(['short']);
+});
+
+test('undo keeps a green speed that was set since', () => {
+  const { dispatch, card, change } = open();
+  change((latest) => playHole(latest, [3, 0]));
+  dispatch(speedChosen(12));
+  dispatch(changeUndone('round'));
+  expect(card().round.stimpFt).toBe(12);
 });
 
 test('undo never reopens a finished round', () => {

@@ -112,7 +112,9 @@ export function changeUndone(roundId: string): AppThunk {
     const earlier = card && selectCardBefore(getState(), card);
     if (!earlier) return;
     dispatch(latestCardForgotten(roundId));
-    dispatch(cardReplaced(card, earlier));
+    // The green's speed is set elsewhere, and is not Undo's to take back.
+    const round = { ...earlier.round, stimpFt: card.round.stimpFt };
+    dispatch(cardReplaced(card, { ...earlier, round }));
   };
 }
 
