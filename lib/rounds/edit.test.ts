@@ -4,7 +4,7 @@ import { puttSchema } from '@/types/round';
 import { deletePutt, editPutt } from './edit';
 import { expectedPutts } from './expectedPutts';
 import { holeOf } from './holes';
-import { endHole } from './play';
+import { currentDraftOf, endHole, lieAt, logLie } from './play';
 
 const threePutt = playedCard([[10, 3, 1, 0]]);
 const [first, second, third] = threePutt.putts;
@@ -41,6 +41,20 @@ test('a made putt changed to a miss is followed by one from its leave', () => {
 test('a miss changed to made is no longer a pick-up', () => {
   const card = endHole(playedCard([[10, 3]]), 'pickUp');
   expect(holeOf(edited(card, card.putts[0], { outcome: 'made' }), 1).status).toBe('holed');
+});
+
+describe('with the next putt already read', () => {
+  const card = logLie(playedCard([[10, 3]]), { ...lieAt(2.8), readId: 'read' });
+
+  test('correcting the putt before keeps the read', () => {
+    const corrected = edited(card, card.putts[0], { outcome: 'long' });
+    expect(currentDraftOf(corrected).lie).toMatchObject({ startDistM: 2.8, readId: 'read' });
+  });
+
+  test('a new leave takes the read’s place', () => {
+    const corrected = edited(card, card.putts[0], { leaveDistM: 1 });
+    expect(currentDraftOf(corrected).lie).toMatchObject({ startDistM: 1, readId: null });
+  });
 });
 
 test.each([

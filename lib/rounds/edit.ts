@@ -1,13 +1,22 @@
 /** Correcting a round. A hole that was holed out stays so for as long as it has a putt. */
-import type { HoleEnding, Putt, Scorecard } from '@/types/round';
+import type { Putt, Scorecard } from '@/types/round';
 import { holeOf, isMiss, type Hole } from './holes';
 import { lieAt } from './play';
 import { withHole, type Stroke } from './withHole';
 
 type PuttEdit = Pick<Putt, 'startDistM' | 'slopeBand' | 'outcome' | 'leaveDistM'>;
 
-function pickUpOf({ status }: Hole): HoleEnding | null {
-  return status === 'pickUp' ? status : null;
+/** Keeps a pick-up. Keeps the putt in hand too, with its read, unless the ball now lies elsewhere. */
+function withCorrectedHole(card: Scorecard, hole: Hole, strokes: Stroke[]): Scorecard {
+  const corrected = withHole(
+    card,
+    hole.number,
+    strokes,
+    hole.status === 'pickUp' ? 'pickUp' : null,
+  );
+  const hasBallMoved = strokes.at(-1)?.leaveDistM !== hole.putts.at(-1)?.leaveDistM;
+  if (hasBallMoved) return corrected;
+  return { ...corrected, round: { ...corrected.round, draft: card.round.draft } };
 }
 
 /**
@@ -27,7 +36,7 @@ export function editPutt(card: Scorecard, putt: Putt, edit: PuttEdit, newId: str
   } else if (hole.status === 'holed') {
     later.push({ ...lieAt(edit.leaveDistM), id: newId, outcome: 'made', leaveDistM: 0 });
   }
-  return withHole(card, hole.number, [...earlier, { ...putt, ...edit }, ...later], pickUpOf(hole));
+  return withCorrectedHole(card, hole, [...earlier, { ...putt, ...edit }, ...later]);
 }
 
 /** Without the putt that dropped, the one before it is made. */
@@ -38,7 +47,7 @@ export function deletePutt(card: Scorecard, putt: Putt): Scorecard {
   if (last && !isMiss(putt.outcome)) {
     kept[kept.length - 1] = { ...last, outcome: 'made', leaveDistM: 0 };
   }
-  return withHole(card, hole.number, kept, pickUpOf(hole));
+  return withCorrectedHole(card, hole, kept);
 }
 
 export function clearHole(card: Scorecard, hole: number): Scorecard {
