@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnits } from '@/components/app/useUnits';
 import { Card } from '@/components/ui/Card';
 import { LozengeRule } from '@/components/ui/ornaments';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
-import { currentHoleOf, latestPlayedHoleOf } from '@/lib/rounds/play';
+import { formatDistance } from '@/lib/format/distance';
+import { currentDraftOf, currentHoleOf, latestPlayedHoleOf } from '@/lib/rounds/play';
 import { formatStrokesGained } from '@/lib/rounds/strokesGained';
 import { totalStrokesGained } from '@/lib/rounds/totals';
 import { describeHole } from '@/lib/rounds/words';
@@ -13,8 +16,8 @@ import type { Putt, Scorecard } from '@/types/round';
 import { PuttChips } from './PuttChips';
 import { PuttEditor } from './PuttEditor';
 
-/** On a shorter screen the hole gives up its frame, so that the keys stay in sight. */
-const TALL_SCREEN = 740;
+/** With less height between the system's bars the hole gives up its frame, to keep the keys in sight. */
+const TALL_SCREEN = 750;
 
 /** Confirms what was just logged, since the round moves on at once. */
 function describeLatestHole(card: Scorecard): string {
@@ -27,9 +30,12 @@ function describeLatestHole(card: Scorecard): string {
 
 /** The current hole, with the putts logged on it so far. */
 export function HoleHero({ card }: { card: Scorecard }): ReactNode {
-  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const units = useUnits();
+  const insets = useSafeAreaInsets();
+  const isTall = useWindowDimensions().height - insets.top - insets.bottom >= TALL_SCREEN;
   const [editedPutt, setEditedPutt] = useState<Putt | null>(null);
   const hole = currentHoleOf(card);
+  const draft = currentDraftOf(card);
   const contents = (
     <>
       <Text role="heading" variant={isTall ? 'hero' : 'title'} tone="accent">
@@ -37,7 +43,12 @@ export function HoleHero({ card }: { card: Scorecard }): ReactNode {
       </Text>
       {isTall && <LozengeRule />}
       {hole.putts.length > 0 && <PuttChips putts={hole.putts} onEdit={setEditedPutt} />}
-      {hole.status !== 'unfinished' && <Text tone="secondary">{describeLatestHole(card)}</Text>}
+      {!draft && <Text tone="secondary">{describeLatestHole(card)}</Text>}
+      {draft?.miss && (
+        <Text tone="secondary">
+          {`Putt ${hole.putts.length + 1} from ${formatDistance(draft.lie.startDistM, units)}`}
+        </Text>
+      )}
       {editedPutt && (
         <PuttEditor card={card} putt={editedPutt} onClose={() => setEditedPutt(null)} />
       )}
