@@ -89,7 +89,10 @@ function DistanceForm({ onDistance }: Pick<Props, 'onDistance'>): ReactNode {
         label="Distance"
         value={typed}
         error={problem}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          setProblem(null);
+        }}
         onSubmitEditing={submit}
         submitBehavior="submit"
       />

@@ -13,12 +13,12 @@ async function tap(...names) {
   for (const name of names) await press(name);
 }
 
-/** Reads a 3 m putt across a 2% slope, in a round. */
+/** Reads a 3 m putt across a 2% slope, with another screen over the round as the camera would be. */
 async function openResult() {
   const { store, standIns } = await openRound();
   standIns.simulator.change({ camera: 'denied' });
   const survey = surveySurface((x) => 0.02 * x, 3, { sideGradePct: 0.12, lengthM: 0.02 });
-  await act(async () => router.push('/read'));
+  await act(async () => router.push('/rounds'));
   await act(async () =>
     router.replace(`/result/${store.dispatch(readComputed(survey, 'level')).id}`),
   );
@@ -41,10 +41,10 @@ test('a round starts on a recent course, at the chosen hole and in the chosen mo
   const { store } = await openRound(playedCard([[3, 0]], { status: 'finished' }));
   await press('Heath Links', 'radio');
   await press(/Log only/, 'radio');
-  await tap('Increase starting hole', 'Start round');
+  await tap('Start on 10', 'Increase starting hole', 'Start round');
   expect(store.getState().rounds[1]).toMatchObject({
     courseName: 'Heath Links',
-    currentHole: 2,
+    currentHole: 11,
     mode: 'logOnly',
   });
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Choices, type Choice } from '@/components/ui/Choices';
@@ -24,6 +25,9 @@ const MODES: Choice<Round['mode']>[] = [
 
 const SHOWN_ROUND_COUNT = 3;
 
+/** The usual other start, which is nine taps away on the stepper. */
+const BACK_NINE_START = 10;
+
 export function StartRound(): ReactNode {
   const dispatch = useAppDispatch();
   const pastCards = useAppSelector(selectPastScorecards);
@@ -31,6 +35,7 @@ export function StartRound(): ReactNode {
   const [startHole, setStartHole] = useState(1);
   const [mode, setMode] = useState(pastCards.at(0)?.round.mode ?? 'withReads');
   const courses = recentCourses(pastCards.map(({ round }) => round));
+  const otherTee = startHole === BACK_NINE_START ? 1 : BACK_NINE_START;
 
   function start(): void {
     dispatch(roundStarted({ courseName: tidyCourseName(course), startHole, mode }));
@@ -54,9 +59,17 @@ export function StartRound(): ReactNode {
           ))}
         </Row>
       )}
-      <Text variant="caps" tone="secondary">
-        Starting hole
-      </Text>
+      <Row style={styles.holeLabel}>
+        <Text variant="caps" tone="secondary">
+          Starting hole
+        </Text>
+        <Button
+          kind="quiet"
+          label={`Start on ${otherTee}`}
+          onPress={() => setStartHole(otherTee)}
+          style={styles.otherTee}
+        />
+      </Row>
       <Stepper
         label="starting hole"
         value={startHole}
@@ -91,3 +104,8 @@ export function StartRound(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  holeLabel: { alignItems: 'center', justifyContent: 'space-between' },
+  otherTee: { paddingHorizontal: 0 },
+});
