@@ -62,6 +62,9 @@ export function SettingsScreen(): ReactNode {
           onChange={(haptics) => dispatch(settingsChanged({ haptics }))}
         />
       </Card>
+      <Card>
+        <GuessFirstSwitch />
+      </Card>
       {device.platform === 'ios' && (
         <ActionCard
           icon="flash-outline"
@@ -70,9 +73,6 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/shortcuts')}
         />
       )}
-      <Card>
-        <GuessFirstSwitch />
-      </Card>
       <ActionCard
         icon="locate-outline"
         title="Recalibrate"
