@@ -4,19 +4,19 @@ import { expect, test } from './support/test';
 
 test.use({ stored: { settings: { hasSeenIntro: false, readMethod: 'level', units: 'ft' } } });
 
-// The `app` fixture watches the network, here and in the journeys that walk, plumb and roll.
+// The `app` fixture watches the network, here and in every other journey.
 test('a journey through the whole app makes no network request', async ({ app, page, panel }) => {
   const openTab = (name) => app.getByRole('tab', { name }).click();
 
   await test.step('the intro and the trial', () => tap(page, 'Skip', 'Continue', 'Start trial'));
 
-  await test.step('a read', async () => {
+  await test.step('a read and its plumb', async () => {
     const golfer = await hurryGolfer(panel);
     await tap(page, 'New read');
     await golfer.reaches('At the ball');
     await tap(page, /^Mark/);
     await golfer.reaches('At the cup');
-    await tap(page, /^Hole/, 'Save');
+    await tap(page, /^Hole/, 'Plumb', 'Done', 'Save');
   });
 
   await test.step('the demo green and green speed', async () => {
