@@ -12,10 +12,13 @@ const IOS_INTERVAL_MS = 10;
 /** At most 200 Hz. Without HIGH_SAMPLING_RATE_SENSORS in app.json, Android 12 and later give 5 Hz. */
 const ANDROID_INTERVAL_MS = 4;
 
-type Sensor = typeof Accelerometer | typeof DeviceMotion | typeof Gyroscope;
-
-async function requestAccessTo(sensors: Sensor[]): Promise<MotionAccess> {
-  for (const sensor of sensors) {
+/**
+ * Asks for the two sensors in use, which neither platform prompts for. DeviceMotion's own permission
+ * is never asked: on iOS it is the step counter's (Motion & Fitness), which doesn't gate these
+ * readings and is refused outright wherever Fitness Tracking is off.
+ */
+async function requestAccess(): Promise<MotionAccess> {
+  for (const sensor of [Accelerometer, Gyroscope]) {
     if (!(await sensor.isAvailableAsync())) return 'absent';
     if (!(await sensor.requestPermissionsAsync()).granted) return 'denied';
   }
@@ -23,7 +26,7 @@ async function requestAccessTo(sensors: Sensor[]): Promise<MotionAccess> {
 }
 
 const iosMotion: MotionService = {
-  requestAccess: () => requestAccessTo([DeviceMotion]),
+  requestAccess,
 
   subscribe(onEvent) {
     DeviceMotion.setUpdateInterval(IOS_INTERVAL_MS);
@@ -35,7 +38,7 @@ const iosMotion: MotionService = {
 };
 
 const androidMotion: MotionService = {
-  requestAccess: () => requestAccessTo([Accelerometer, Gyroscope]),
+  requestAccess,
 
   subscribe(onEvent) {
     Accelerometer.setUpdateInterval(ANDROID_INTERVAL_MS);

@@ -36,7 +36,7 @@ export function PermissionExplainer({ onDone }: { onDone: () => void }): ReactNo
   return (
     <IntroStep
       title="Camera and motion"
-      subtitle="Your phone asks about these next. You can change your mind in its Settings."
+      subtitle="Your phone asks about the camera next. You can change your mind in its Settings."
       points={USES}
       footer={<Button label="Continue" isBusy={isAsking} onPress={ask} />}
     />
