@@ -30,13 +30,26 @@ const WIDEST_LAUNCH_RAD = 1.3;
 
 const BEARING_TOLERANCE_RAD = 1e-4;
 const REACH_TOLERANCE_M = 1e-4;
+const GENTLEST_ARRIVAL_MPS = 2 * RESTING_SPEED_MPS;
 const FASTEST_ARRIVAL_MPS = 16;
-const ARRIVAL_TOLERANCE_MPS = 0.02;
+
+/** The gentlest pace is found to within this ratio, which is finer than a golfer can strike. */
+const PACE_TOLERANCE = 1.02;
+
+/** How much firmer to try first when a pace is too gentle: from scratch, and beside a known line. */
+const BOLD_RAISE_MPS = 1;
+const SLIGHT_RAISE_MPS = 0.08;
+
+/** How a ball reaches the cup: at the ideal pace, or at `leastSpeedMps` if that is firmer. */
+interface Arrival {
+  headingRad: number;
+  leastSpeedMps: number;
+}
 
 export interface Line {
   /** From the golfer's ball to the cup, where the time is zero. */
   path: Ball[];
-  arrivalHeadingRad: number;
+  arrival: Arrival;
 }
 
 /** How far a ball rolls on from the cup when it misses. */
@@ -45,8 +58,7 @@ export function overrunOf(atCup: Ball, green: Green): number {
   return Math.min(path[path.length - 1].rolledM, RUNAWAY_M);
 }
 
-/** The ball at the cup, at the ideal pace or at `leastSpeedMps` if that is firmer. */
-function arrive(green: Green, lengthM: number, headingRad: number, leastSpeedMps: number): Ball {
+function ballAtCup(green: Green, lengthM: number, { headingRad, leastSpeedMps }: Arrival): Ball {
   const levelSpeedMps = Math.sqrt(2 * green.decelerationMps2 * IDEAL_OVERRUN_M);
   // The run grows with the square of the speed, so its root is nearly a straight line to search.
   const attempt = (speedMps: number): { ball: Ball; error: number } => {
@@ -63,7 +75,10 @@ function arrive(green: Green, lengthM: number, headingRad: number, leastSpeedMps
   }).ball;
 }
 
-/** The steps that brought a ball to the cup from `lengthM` away, latest first. */
+/**
+ * The steps that brought a ball to the cup from `lengthM` away, latest first. They end short where
+ * the ball must have been at rest, or rolling away from the cup, since no putt comes that way.
+ */
 function traceBack(
   atCup: Ball,
   green: Green,
@@ -82,26 +97,24 @@ function traceBack(
     if (leftM < 0) steps.pop();
     steps.push(ball);
     leftM = lengthM - Math.sqrt(ball.x ** 2 + (lengthM - ball.y) ** 2);
+    const isNearingCup = ball.velocityYMps * (lengthM - ball.y) > ball.velocityXMps * ball.x;
+    if (!isNearingCup) break;
   }
   return { steps, isWhole: Math.abs(leftM) <= REACH_TOLERANCE_M };
 }
 
-function lineAtPace(
-  green: Green,
-  lengthM: number,
-  guessRad: number,
-  leastSpeedMps: number,
-): Line | null {
-  const attempt = (arrivalHeadingRad: number): Line & { isWhole: boolean; error: number } => {
-    const atCup = arrive(green, lengthM, arrivalHeadingRad, leastSpeedMps);
-    const { steps, isWhole } = traceBack(atCup, green, lengthM);
+/** Searches from the heading of `guess`, and keeps to its pace. */
+function lineAtPace(green: Green, lengthM: number, guess: Arrival): Line | null {
+  const attempt = (headingRad: number): Line & { isWhole: boolean; error: number } => {
+    const arrival = { ...guess, headingRad };
+    const { steps, isWhole } = traceBack(ballAtCup(green, lengthM, arrival), green, lengthM);
     const path = steps.reverse();
     // Seen from the cup, the angle between where this ball came from and where the golfer's lies.
     const error = Math.atan2(-path[0].x, lengthM - path[0].y);
-    return { path, arrivalHeadingRad, isWhole, error };
+    return { path, arrival, isWhole, error };
   };
   const best = findRoot(attempt, {
-    guess: guessRad,
+    guess: guess.headingRad,
     slope: 1,
     largestStep: 0.6,
     least: -Math.PI,
@@ -115,23 +128,33 @@ function lineAtPace(
     : null;
 }
 
-/** Null where no putt reaches the cup. `guessRad` is the heading at the cup to try first. */
-export function findLine(green: Green, lengthM: number, guessRad = 0): Line | null {
-  let tooGentleMps = 2 * RESTING_SPEED_MPS;
-  let firmEnoughMps = tooGentleMps;
-  let line = lineAtPace(green, lengthM, guessRad, firmEnoughMps);
+/** Raises the pace in doubling steps until a line exists, then halves back to the gentlest. */
+function gentlestLine(green: Green, lengthM: number, from: Arrival, raiseMps: number): Line | null {
+  let tooGentleMps = from.leastSpeedMps;
+  let line = lineAtPace(green, lengthM, from);
 
-  while (!line && firmEnoughMps < FASTEST_ARRIVAL_MPS) {
-    tooGentleMps = firmEnoughMps;
-    firmEnoughMps = Math.max(1, 2 * firmEnoughMps);
-    line = lineAtPace(green, lengthM, 0, firmEnoughMps);
+  while (!line && tooGentleMps + raiseMps < FASTEST_ARRIVAL_MPS) {
+    const leastSpeedMps = tooGentleMps + raiseMps;
+    line = lineAtPace(green, lengthM, { ...from, leastSpeedMps });
+    if (!line) tooGentleMps = leastSpeedMps;
+    raiseMps *= 2;
   }
-  while (line && firmEnoughMps - tooGentleMps > ARRIVAL_TOLERANCE_MPS) {
-    const middleMps = (tooGentleMps + firmEnoughMps) / 2;
-    const gentler = lineAtPace(green, lengthM, line.arrivalHeadingRad, middleMps);
-    if (gentler) firmEnoughMps = middleMps;
-    else tooGentleMps = middleMps;
-    line = gentler ?? line;
+  while (line && line.arrival.leastSpeedMps > PACE_TOLERANCE * tooGentleMps) {
+    const leastSpeedMps = (tooGentleMps + line.arrival.leastSpeedMps) / 2;
+    const gentler = lineAtPace(green, lengthM, { ...line.arrival, leastSpeedMps });
+    if (gentler) line = gentler;
+    else tooGentleMps = leastSpeedMps;
   }
   return line;
+}
+
+/** Null where no putt reaches the cup. */
+export function findLine(green: Green, lengthM: number): Line | null {
+  const straightIn = { headingRad: 0, leastSpeedMps: GENTLEST_ARRIVAL_MPS };
+  return gentlestLine(green, lengthM, straightIn, BOLD_RAISE_MPS);
+}
+
+/** What `known` becomes on a slightly different putt, struck no more gently. */
+export function findLineNear(known: Line, green: Green, lengthM: number): Line | null {
+  return gentlestLine(green, lengthM, known.arrival, SLIGHT_RAISE_MPS);
 }

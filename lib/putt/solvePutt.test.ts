@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { changeLength } from './changeLength';
 import { rollPutt } from './rollPutt';
 import { solvePutt } from './solvePutt';
 import { surveySurface } from './surveySurface';
@@ -147,4 +148,25 @@ test('doubt about the length widens the range of a breaking putt', () => {
   expect(solve(plane(2, 0), 3, 10, { sideGradePct: 0, lengthM: 0.3 }).aimRangeCm).toBeGreaterThan(
     4.7,
   );
+});
+
+test('doubt about the length gives the range that correcting it would move the aim by', () => {
+  const survey = surveySurface((x, y) => 0.01 * x * y, 3, { sideGradePct: 0, lengthM: 0.3 });
+  const { aimOffsetCm, aimRangeCm } = solvePutt(survey, 10);
+  const movedCm = solvePutt(changeLength(survey, 3.3), 10).aimOffsetCm - aimOffsetCm;
+  expect(aimRangeCm).toBeCloseTo(1.645 * movedCm, 0);
+});
+
+describe('a putt that swings over half a metre from its line', () => {
+  const valleySide = (x, y) => (0.03 + 0.002 * y) * x + 0.005 * x ** 2;
+  const survey = surveySurface(valleySide, 12);
+
+  test('has a range for the sideways change that was guessed at', () => {
+    expect(solvePutt(survey, 10).aimRangeCm).toBeGreaterThan(1);
+  });
+
+  test('has no such range where only the line was surveyed', () => {
+    const samples = survey.samples.filter(({ x }) => x === 0);
+    expect(solvePutt({ ...survey, samples }, 10).aimRangeCm).toBe(0);
+  });
 });

@@ -11,7 +11,7 @@
 import { stimpToDecelerationMps2 } from '@/lib/speed/stimp';
 import type { BreakDirection, PuttSolution, Survey } from '@/types/read';
 import { headingOf, speedOf, type Ball, type Green } from './ball';
-import { findLine, IDEAL_OVERRUN_M, overrunOf, type Line } from './findLine';
+import { findLine, findLineNear, IDEAL_OVERRUN_M, overrunOf, type Line } from './findLine';
 import { createSlopeMap, type SlopeMap } from './slopeMap';
 
 const STRAIGHT_UNDER_CM = 1;
@@ -19,7 +19,7 @@ const STRAIGHT_UNDER_CM = 1;
 /** Nine in ten of a normal spread lie within this many standard deviations. */
 const NINE_IN_TEN = 1.645;
 
-/** About how far either side of its path a survey sees. The slope map's reach is a guess beyond it. */
+/** About how far either side of its path a walk sees. The slope map's reach is a guess beyond it. */
 const SEEN_ASIDE_M = 0.45;
 
 const PROFILE_STEP_M = 0.1;
@@ -39,11 +39,12 @@ function directionOf(aimOffsetCm: number): BreakDirection {
   return aimOffsetCm > 0 ? 'left' : 'right';
 }
 
-function rangeOf(line: Line, { lengthM, doubt }: Survey, slopeMap: SlopeMap, green: Green): number {
+function rangeOf(line: Line, survey: Survey, slopeMap: SlopeMap, green: Green): number {
+  const { lengthM, samples, doubt } = survey;
   const aimCm = aimOf(line, lengthM);
 
   function shiftCm(gradeAt: Green['gradeAt'], otherLengthM: number): number {
-    const other = findLine({ ...green, gradeAt }, otherLengthM, line.arrivalHeadingRad);
+    const other = findLineNear(line, { ...green, gradeAt }, otherLengthM);
     return Math.abs(other ? aimOf(other, otherLengthM) - aimCm : aimCm);
   }
 
@@ -52,8 +53,14 @@ function rangeOf(line: Line, { lengthM, doubt }: Survey, slopeMap: SlopeMap, gre
     return { x: grade.x + ((aimCm < 0 ? -1 : 1) * doubt.sideGradePct) / 100, y: grade.y };
   };
   const slopeCm = shiftCm(tilted, lengthM);
-  const lengthCm = shiftCm(slopeMap, lengthM + doubt.lengthM);
-  const unseenCm = shiftCm((x, y) => slopeMap(x, y, SEEN_ASIDE_M), lengthM);
+
+  // A wrong length misplaces every sample in proportion. It hides no extra ground at the cup.
+  const stretch = 1 + doubt.lengthM / lengthM;
+  const lengthCm = shiftCm((x, y) => slopeMap(x, y / stretch), lengthM * stretch);
+
+  // A survey of the line alone guesses at no sideways change. Its side grade's doubt allows for that.
+  const sawAside = samples.some(({ x }) => x !== 0);
+  const unseenCm = sawAside ? shiftCm((x, y) => slopeMap(x, y, SEEN_ASIDE_M), lengthM) : 0;
   return NINE_IN_TEN * Math.hypot(slopeCm, lengthCm) + unseenCm;
 }
 

@@ -28,8 +28,8 @@ const STEEPEST_END_PCT = 13;
 /** How far a phone's seat in the grass tilts it from the ground beneath. */
 const SEATING_DOUBT_PCT = 0.25;
 
-/** A longer putt swings farther from the measured line. Surveyed greens show a little less than this. */
-const DOUBT_PCT_PER_M = 0.025;
+/** A longer putt swings farther from the measured line. */
+const DOUBT_PCT_PER_M = 0.03;
 
 /** On surveyed greens, rests this close miss next to nothing, and each metre more misses this much. */
 const SAFE_GAP_M = 3;
