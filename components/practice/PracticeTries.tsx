@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useHaptics } from '@/components/app/useHaptics';
+import { useIsCramped } from '@/components/result/useIsCramped';
 import { OutcomeCompass, OutcomeRow } from '@/components/round/OutcomeCompass';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { selectTries, tryLogged, tryUndone } from '@/store/practice';
 import { selectActiveRound } from '@/store/rounds';
 import type { PracticeTry } from '@/types/practice';
 import type { Read } from '@/types/read';
-import { useTriesFitFooter } from './useTriesFitFooter';
 
 /** Logs try after try at one read putt. In a round it is absent, since putts go on the card. */
 export function PracticeTries({ read }: { read: Read }): ReactNode {
@@ -19,7 +19,7 @@ export function PracticeTries({ read }: { read: Read }): ReactNode {
   const playHaptic = useHaptics();
   const tries = useAppSelector((state) => selectTries(state, read.id));
   const isInRound = useAppSelector((state) => selectActiveRound(state) !== undefined);
-  const Keys = useTriesFitFooter() ? OutcomeRow : OutcomeCompass;
+  const Keys = useIsCramped() ? OutcomeCompass : OutcomeRow;
   if (isInRound) return null;
   const hasTries = tries.length > 0;
 

@@ -4,10 +4,11 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
+import type { Point } from '@/types/geometry';
 import type { SolvedPutt } from '@/types/read';
 import { MapBall, MapFrame, SMALLEST_MAP } from './MapFrame';
 import { fitMapView, toMap } from './mapView';
-import { CupAndFlag, PuttingLine, type DrawnLine } from './PuttingLine';
+import { AimRange, CupAndFlag, PuttingLine, type DrawnLine } from './PuttingLine';
 import { SlopeArrows } from './SlopeArrows';
 import { useRollingBall } from './useRollingBall';
 
@@ -19,11 +20,13 @@ interface Props extends SolvedPutt {
 /** The putt from above, with the cup at the top. */
 export function GreenMap({ survey, solution, secondLine }: Props): ReactNode {
   const [size, setSize] = useState(SMALLEST_MAP);
-  const { lengthM, path, aimOffsetCm } = solution;
+  const { lengthM, path, aimOffsetCm, aimRangeCm } = solution;
+  const besideCup = (offsetCm: number): Point => ({ x: offsetCm / 100, y: lengthM });
+  const [leftmost, rightmost] = [aimOffsetCm - aimRangeCm, aimOffsetCm + aimRangeCm].map(besideCup);
 
   const lines: DrawnLine[] = secondLine ? [solution, secondLine] : [solution];
   const view = fitMapView(
-    lines.flatMap((line) => [...line.path, { x: line.aimOffsetCm / 100, y: lengthM }]),
+    [leftmost, rightmost, ...lines.flatMap((line) => [...line.path, besideCup(line.aimOffsetCm)])],
     size,
   );
 
@@ -36,6 +39,7 @@ export function GreenMap({ survey, solution, secondLine }: Props): ReactNode {
   const drawing = (
     <>
       <SlopeArrows samples={survey.samples} lengthM={lengthM} view={view} />
+      <AimRange left={toMap(view, leftmost)} right={toMap(view, rightmost)} />
       {secondLine && <PuttingLine view={view} lengthM={lengthM} isSecond {...secondLine} />}
       <PuttingLine view={view} lengthM={lengthM} path={path} aimOffsetCm={aimOffsetCm} />
       <CupAndFlag at={toMap(view, { x: 0, y: lengthM })} />

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useUnits } from '@/components/app/useUnits';
+import { DistanceField } from '@/components/round/DistanceField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { LONGEST_READ_M, SHORTEST_READ_M } from '@/lib/constants';
 import { formatDistance } from '@/lib/format/distance';
 import { parseDistance } from '@/lib/format/parseDistance';
@@ -32,14 +32,11 @@ export function LengthSheet({ lengthM, onChange, onClose }: Props): ReactNode {
   return (
     <Sheet title="Correct the length" onClose={onClose}>
       <Text tone="secondary">
-        This read takes the putt as {formatDistance(lengthM, units)}. If you paced it and know
-        better, enter yours and it is worked out again.
+        Read as {formatDistance(lengthM, units)}. If you paced it, enter yours.
       </Text>
-      <TextField
+      <DistanceField
         autoFocus
         label={`Ball to cup (${units})`}
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="none"
         maxLength={24}
         value={text}
         error={error}

@@ -41,6 +41,18 @@ export function PuttingLine({ view, path, aimOffsetCm, lengthM, isSecond }: Prop
   );
 }
 
+/** A bar with a tick at each end, across the points where the true aim may lie. */
+export function AimRange({ left, right }: { left: Point; right: Point }): ReactNode {
+  return (
+    <Path
+      d={`M${left.x} ${left.y - 5} v10 m0 -5 H${right.x} m0 -5 v10`}
+      fill="none"
+      stroke={usePalette().accent}
+      strokeWidth={1.5}
+    />
+  );
+}
+
 export function CupAndFlag({ at: { x, y } }: { at: Point }): ReactNode {
   const palette = usePalette();
   return (

@@ -10,11 +10,14 @@ import { formatDistance, formatOffset } from '@/lib/format/distance';
 import {
   aimHeadline,
   aimRangeWords,
+  breakWords,
   hillWords,
   isTooCloseToCall,
   overrunWarning,
+  paceWords,
   playsAsWords,
   readSentence,
+  riseWords,
 } from '@/lib/format/readWords';
 import type { PuttSolution } from '@/types/read';
 
@@ -32,7 +35,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
   const sentence = readSentence(solution, units);
   const warning = overrunWarning(solution, units);
   const isDoubtful = isTooCloseToCall(solution);
-  const { breakCm, breakDir, lengthM, playsAsM, riseM } = solution;
+  const { breakCm, lengthM, playsAsM } = solution;
   const breakInOtherUnits = formatOffset(breakCm, units === 'm' ? 'ft' : 'm');
   useAnnouncement(announcedFirst ? `${announcedFirst} ${sentence}` : sentence);
 
@@ -40,7 +43,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
     <View accessible aria-label={sentence} style={styles.figures}>
       <View>
         <Text variant="caps" tone="secondary" centred>
-          {isDoubtful || breakDir === 'straight' ? 'Aim' : `Aim · breaks ${breakDir}`}
+          Aim · {breakWords(solution)}
         </Text>
         <Text variant={isDoubtful ? 'figure' : 'hero'} tone="accent" centred>
           {aimHeadline(solution, units)}
@@ -55,7 +58,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
             Break {formatOffset(breakCm, units)} ({breakInOtherUnits})
           </Text>
           <Text variant="row" centred>
-            {formatDistance(lengthM, units)} plays as {playsAsWords(playsAsM, units).toLowerCase()}
+            {paceWords(solution, units)}
           </Text>
         </Row>
       ) : (
@@ -76,7 +79,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
             size="small"
             label="Slope"
             figure={hillWords(solution)}
-            caption={`${formatOffset(100 * riseM, units)} ${riseM < 0 ? 'fall' : 'rise'}`}
+            caption={riseWords(solution, units)}
           />
         </Row>
       )}

@@ -39,7 +39,7 @@ test('re-simulating spends no second free read', async () => {
 test('a corrected length is solved again', async () => {
   await openResult();
   await typeLength('10,0');
-  expect(screen.getByText('115 cm right')).toBeOnTheScreen();
+  expect(screen.getByText('1.15 m right')).toBeOnTheScreen();
 });
 
 test('a corrected length past 30 m is refused beside the field', async () => {

@@ -6,7 +6,6 @@ import { GuessView } from '@/components/practice/GuessView';
 import { PracticeTries } from '@/components/practice/PracticeTries';
 import { RevealGuard } from '@/components/practice/RevealGuard';
 import { useReadGuess } from '@/components/practice/useReadGuess';
-import { useTriesFitFooter } from '@/components/practice/useTriesFitFooter';
 import { ReadPuttPad } from '@/components/round/ReadPuttPad';
 import { Button } from '@/components/ui/Button';
 import { Notice, Waiting } from '@/components/ui/Notice';
@@ -19,6 +18,7 @@ import { selectRoundAwaitingRead } from '@/store/rounds';
 import { samplesRequested } from '@/store/samples';
 import type { Read, Survey } from '@/types/read';
 import { FreshReadActions, ReopenedReadActions } from './ReadActions';
+import { useIsCramped } from './useIsCramped';
 
 /** `/result/ID` follows a capture, and `/result/ID?from=history` reopens a saved read. */
 export function ResultScreen(): ReactNode {
@@ -36,7 +36,7 @@ function StoredRead({ read, isFresh }: { read: Read; isFresh: boolean }): ReactN
   const dispatch = useAppDispatch();
   const solved = useAppSelector((state) => selectSolvedPutt(state, read));
   const round = useAppSelector((state) => selectRoundAwaitingRead(state, read.id));
-  const triesFitFooter = useTriesFitFooter();
+  const triesFitFooter = !useIsCramped();
   const { isGuessing, guessOffsetCm, reveal } = useReadGuess(read, isFresh);
   if (!solved) return <LoadingRead readId={read.id} />;
 

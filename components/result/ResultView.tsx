@@ -8,6 +8,7 @@ import type { SolvedPutt } from '@/types/read';
 import { Adjustments, type AdjustmentProps } from './Adjustments';
 import { GreenMap } from './GreenMap';
 import { ReadFigures } from './ReadFigures';
+import { useIsCramped } from './useIsCramped';
 
 interface Props extends SolvedPutt, AdjustmentProps {
   /** The golfer's own aim, if they guessed first. */
@@ -18,7 +19,7 @@ interface Props extends SolvedPutt, AdjustmentProps {
   footer?: ReactNode;
 }
 
-/** The Result, for a real read and for the demo green alike. */
+/** The Result, for a real read and for the demo green alike. The aim never needs a scroll. */
 export function ResultView({
   survey,
   solution,
@@ -28,21 +29,26 @@ export function ResultView({
   footer,
   ...changes
 }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const guess = useMemo(
     () => (guessOffsetCm === null ? undefined : rollGuess({ survey, solution }, guessOffsetCm)),
     [survey, solution, guessOffsetCm],
   );
+  const figures = (
+    <Card kind="hero">
+      <ReadFigures
+        solution={solution}
+        announcedFirst={guess && describeBreakSeen(guess.aimOffsetCm, solution)}
+      />
+    </Card>
+  );
   return (
     <Screen frame="header" footer={footer}>
       {header}
+      {isCramped && figures}
       <GreenMap survey={survey} solution={solution} secondLine={guess} />
       {guess && <GuessVerdict guess={guess} solution={solution} />}
-      <Card kind="hero">
-        <ReadFigures
-          solution={solution}
-          announcedFirst={guess && describeBreakSeen(guess.aimOffsetCm, solution)}
-        />
-      </Card>
+      {!isCramped && figures}
       <Adjustments solution={solution} {...changes} />
       {children}
     </Screen>

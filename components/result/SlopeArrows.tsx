@@ -8,10 +8,15 @@ import type { SlopeSample } from '@/types/read';
 import { toGreen, type MapView } from './mapView';
 
 const SPACING = 36;
-const COLUMNS = [-3, -2, -1, 0, 1, 2, 3];
+
+/** In spacings from the straight line to the cup. */
+const COLUMNS = [-3.5, -2.5, -1.5, -0.5, 0.5, 1.5, 2.5, 3.5];
 
 /** The slope is known only near the line, so the arrows fade out toward this far from it. */
 const FADED_ASIDE_M = 2.2;
+
+/** A long putt is drawn so small that it would otherwise have no arrows. */
+const LEAST_FADED_COLUMN = 2;
 
 /** Arrows that point downhill, longer where the green is steeper. */
 export function SlopeArrows({
@@ -26,10 +31,12 @@ export function SlopeArrows({
   const palette = usePalette();
   const gradeAt = useMemo(() => createSlopeMap(samples), [samples]);
   const rowCount = Math.max(1, Math.round((lengthM * view.pointsPerM) / SPACING));
+  const columnsPerM = (view.pointsPerM * view.stretch) / SPACING;
+  const fadedColumn = Math.max(LEAST_FADED_COLUMN, FADED_ASIDE_M * columnsPerM);
 
   return Array.from({ length: rowCount }, (_, row) =>
     COLUMNS.map((column) => {
-      const x = view.width / 2 + column * SPACING;
+      const x = view.origin.x + column * SPACING;
       const y = view.origin.y - ((row + 0.5) / rowCount) * lengthM * view.pointsPerM;
       const place = toGreen(view, { x, y });
       const grade = gradeAt(place.x, place.y);
@@ -42,7 +49,7 @@ export function SlopeArrows({
           transform={`translate(${x} ${y}) rotate(${Math.atan2(grade.y, -grade.x) / RAD_PER_DEG})`}
           fill="none"
           stroke={palette.gain}
-          strokeOpacity={0.7 * clamp(1 - Math.abs(place.x) / FADED_ASIDE_M, 0, 1)}
+          strokeOpacity={0.7 * clamp(1 - Math.abs(column) / fadedColumn, 0, 1)}
           strokeWidth={1.5}
           strokeLinecap="round"
           strokeLinejoin="round"

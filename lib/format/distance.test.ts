@@ -1,4 +1,4 @@
-import { formatDistance, formatOffset, spoken, unitsForRegion } from './distance';
+import { formatAside, formatDistance, formatOffset, spoken, unitsForRegion } from './distance';
 
 test.each([
   [3, 'm', '3 m'],
@@ -15,6 +15,15 @@ test.each([
   [6.2, 'ft', '2.5 in'],
 ])('an offset of %d cm in %s is %s', (offsetCm, units, text) => {
   expect(formatOffset(offsetCm, units)).toBe(text);
+});
+
+test.each([
+  [-99, 'm', '99 cm'],
+  [99.7, 'm', '1 m'],
+  [115.1, 'm', '1.15 m'],
+  [-396.24, 'ft', '13 ft'],
+])('an aim of %d cm in %s is %s', (offsetCm, units, text) => {
+  expect(formatAside(offsetCm, units)).toBe(text);
 });
 
 test.each([

@@ -18,12 +18,22 @@ export function formatDistance(lengthM: number, units: Units): string {
   return `${rounded(lengthM, lengthM < 1 ? 2 : 1)} m`;
 }
 
-/** The size of an aim or a break, without its sign: "29 cm", "11 in" or "2.5 in". */
+/** The size of a break, without its sign: "29 cm", "11 in" or "2.5 in". */
 export function formatOffset(offsetCm: number, units: Units): string {
   const sizeCm = Math.abs(offsetCm);
   if (units === 'm') return `${Math.round(sizeCm)} cm`;
   const sizeIn = sizeCm / CM_PER_INCH;
   return `${sizeIn < 10 ? Math.round(sizeIn * 2) / 2 : Math.round(sizeIn)} in`;
+}
+
+/**
+ * How far an aim or a miss is from the cup: "29 cm" or "11 in", and from a metre "1.15 m" or "3.8 ft".
+ * It takes the unit that suits `likeCm`, so that the ends of a range can match their aim.
+ */
+export function formatAside(offsetCm: number, units: Units, likeCm = offsetCm): string {
+  if (Math.round(Math.abs(likeCm)) < 100) return formatOffset(offsetCm, units);
+  const sizeM = Math.abs(offsetCm) / 100;
+  return units === 'm' ? `${rounded(sizeM, 2)} m` : formatDistance(sizeM, units);
 }
 
 const SPOKEN_UNITS: Record<string, [one: string, many: string]> = {

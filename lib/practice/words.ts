@@ -1,4 +1,4 @@
-import { formatDistance, formatOffset } from '@/lib/format/distance';
+import { formatAside } from '@/lib/format/distance';
 import { formatShare } from '@/lib/stats/words';
 import type { PracticeTry } from '@/types/practice';
 import type { PuttSolution } from '@/types/read';
@@ -37,8 +37,7 @@ export function describeBreakSeen(guessOffsetCm: number, solution: PuttSolution)
 
 export function describeFinish(guess: RolledGuess, lengthM: number, units: Units): string {
   if (guess.isHoled) return 'At the read’s pace, yours would have dropped.';
-  const gap = (gapM: number): string =>
-    Math.abs(gapM) < 1 ? formatOffset(100 * gapM, units) : formatDistance(Math.abs(gapM), units);
+  const gap = (gapM: number): string => formatAside(100 * gapM, units);
   const { x, y } = guess.path[guess.path.length - 1];
   const aside = `${gap(x)} ${x < 0 ? 'left' : 'right'}`;
   const along = `${gap(y - lengthM)} ${y < lengthM ? 'short' : 'past'}`;
