@@ -1,11 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { useHaptics } from '@/components/app/useHaptics';
 import { TOUCH_TARGET } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toast';
@@ -43,11 +37,11 @@ export function PadGuard({ step, children, ...rest }: Props): ReactNode {
     <View ref={pad} collapsable={false} onStartShouldSetResponderCapture={noteSpot} {...rest}>
       {children}
       {hasJustChanged && spot && (
-        <Pressable
+        <View
           testID="pad-cover"
-          aria-hidden
-          tabIndex={-1}
-          onPressIn={refuse}
+          collapsable={false}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={refuse}
           style={[styles.cover, spot]}
         />
       )}
