@@ -32,7 +32,7 @@ export function Tool({ icon, label, isOpen, onPress }: ToolProps): ReactNode {
       style={[styles.tool, isOpen && styles.open]}
     >
       <Icon name={isOpen ? 'chevron-down' : icon} size={20} />
-      <Text variant="hint" maxFontSizeMultiplier={1.3}>
+      <Text variant="hint" centred maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Tappable>
