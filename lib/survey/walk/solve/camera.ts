@@ -7,8 +7,9 @@
  * - A stabiliser slides the picture against `stabiliserShare` of the recent tilt.
  * - The camera sits slightly tilted from the sensors, about the phone's x and y.
  */
+import { RAD_PER_DEG } from '@/lib/constants';
 import { compose, rotate, rotationBy } from '@/lib/maths/rotation';
-import { interpolate } from '@/lib/maths/scalar';
+import { clamp, interpolate } from '@/lib/maths/scalar';
 import { lensOf, pixelToRay } from '@/lib/vision/lens';
 import type { WalkCalibration, WalkCamera } from '@/types/calibration';
 import type { FrameInfo } from '@/types/camera';
@@ -17,6 +18,9 @@ import type { Reckoning } from './reckon';
 
 /** Misfits are counted in the tracker's pixels, of which a frame is about this many wide. */
 const TRACKER_WIDTH_PX = 320;
+
+/** The lens runs out of travel at about this tilt, as it does when a tilted phone is turned round. */
+const STABILISER_REACH_RAD = 1.7 * RAD_PER_DEG;
 
 /** Midway among phones, so that the fit has least far to go. */
 const USUAL_CAMERA = {
@@ -61,10 +65,10 @@ export function guessCamera(frame: FrameInfo, known: WalkCalibration | null): Wa
 function rowViewAt(timeS: number, camera: Camera, reckoning: Reckoning): RowView {
   const { attitude, recentTurnRad } = reckoning(timeS + camera.clockOffsetS);
   const facing = compose(attitude, rotationBy([camera.tiltXRad, camera.tiltYRad, 0]));
-  const slideX = camera.stabiliserShare * recentTurnRad[1];
-  const slideY = -camera.stabiliserShare * recentTurnRad[0];
+  const slideFor = (turnRad: number): number =>
+    camera.stabiliserShare * clamp(turnRad, -STABILISER_REACH_RAD, STABILISER_REACH_RAD);
   return {
-    centre: rotate(facing, [slideX, slideY, -1]),
+    centre: rotate(facing, [slideFor(recentTurnRad[1]), -slideFor(recentTurnRad[0]), -1]),
     perX: rotate(facing, [1, 0, 0]),
     perY: rotate(facing, [0, 1, 0]),
   };
