@@ -136,8 +136,8 @@ export class WalkInProgress {
     this.trouble = this.report && troubleOf(handling, this.trail?.speedMps ?? 0, findings);
     if (!this.trouble) this.untroubledAtS = this.nowS;
     if (this.step === 'mark') return;
-    if (this.trouble && this.nowS - this.untroubledAtS > PATIENCE_S[this.trouble])
-      this.fail(this.trouble);
+    const troubledS = this.nowS - this.untroubledAtS;
+    if (this.trouble && troubledS > PATIENCE_S[this.trouble]) this.fail(this.trouble);
     else if (this.nowS - this.samples[0].timeS > LONGEST_WALK_S) this.fail('tooSlow');
   }
 
@@ -153,8 +153,8 @@ export class WalkInProgress {
   }
 
   private hole(trail: Trail): void {
-    if (trail.fromMarkM < SHORTEST_READ_M / TRAIL_SLACK)
-      return this.fail(this.trouble ?? 'tooShort');
+    const isTooShort = trail.fromMarkM < SHORTEST_READ_M / TRAIL_SLACK;
+    if (isTooShort) return this.fail(this.trouble ?? 'tooShort');
     this.holeIndex = this.keyFrames.keepLatest();
     trail.reachCup();
     this.goTo('back');

@@ -18,7 +18,7 @@ const MISFIT_PX_PER_PCT = 0.8;
 const SAMPLED_STRIDES = 16;
 
 /** What is left of the phone's own error where no way back cancels it. It drifts with warmth. */
-const KNOWN_PHONE_PCT = 0.25;
+export const KNOWN_PHONE_PCT = 0.25;
 const NEW_PHONE_PCT = 1.5;
 
 /** A green's grade changes by about this in a metre that the camera did not see. */

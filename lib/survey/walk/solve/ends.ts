@@ -17,7 +17,7 @@ const SAME_CUP_M = 0.1;
 const SAME_BALL_M = 0.25;
 const SAME_BALL_SHARE = 0.04;
 
-export interface End {
+interface End {
   placeM: Vector3;
   /** False where the ring's centre stood in. */
   isSeen: boolean;

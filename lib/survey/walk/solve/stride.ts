@@ -23,7 +23,7 @@ const FIRST_TOLERANCES_PX = [3, 1];
 const USUAL_GRADE = 0.03;
 
 /** The unknowns, in order: the move's x, y and z, the yaw, and the grade's x and y. */
-export const STRIDE_UNKNOWNS = 6;
+const STRIDE_UNKNOWNS = 6;
 export const YAW_UNKNOWN = 3;
 
 export interface Stride {

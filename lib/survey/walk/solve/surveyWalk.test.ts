@@ -16,6 +16,12 @@ const withKeyFrames = (walk, change) => ({
   keyFrames: walk.keyFrames.map((keyFrame) => ({ ...keyFrame, ...change(keyFrame) })),
 });
 
+function blurred(walk) {
+  const random = new Random(1);
+  const roughen = ({ id, x, y }) => ({ id, x: x + random.normal(0.3), y: y + random.normal(0.3) });
+  return withKeyFrames(walk, ({ tracks }) => ({ tracks: tracks.map(roughen) }));
+}
+
 function meanOf({ samples }, field) {
   return samples.reduce((sum, sample) => sum + sample[field], 0) / samples.length;
 }
@@ -111,13 +117,7 @@ describe('the doubt grows, and still holds the truth,', () => {
   });
 
   test('when blur makes the tracks rough', () => {
-    const random = new Random(1);
-    const roughen = ({ id, x, y }) => ({
-      id,
-      x: x + random.normal(0.3),
-      y: y + random.normal(0.3),
-    });
-    const survey = surveyOf(withKeyFrames(walk, ({ tracks }) => ({ tracks: tracks.map(roughen) })));
+    const survey = surveyOf(blurred(walk));
     expect(survey.doubt.sideGradePct).toBeGreaterThan(1.5 * clean.doubt.sideGradePct);
     expectHonest(survey);
   });
@@ -147,6 +147,10 @@ describe('a read at the cup', () => {
     expect(Math.abs(meanOf(survey, 'gradeXPct') + 1.5)).toBeLessThan(0.25);
   });
 
+  test('learns nothing from a rough walk', () => {
+    expect(outcomeOf(blurred(walk)).value.calibration).toBeNull();
+  });
+
   test('has about twice the doubt', () => {
     expect(surveyOf(walkOut, calibration).doubt.sideGradePct).toBeGreaterThan(
       1.8 * clean.doubt.sideGradePct,
@@ -170,4 +174,11 @@ test('a walk with no turf followed is refused', () => {
     ok: false,
     problem: 'unreadable',
   });
+});
+
+test('a walk whose gyroscope missed a large tilt is refused', () => {
+  const samples = walk.samples.map((sample, index) =>
+    index === 300 ? { ...sample, rateRadPerS: [30, 0, 0] } : sample,
+  );
+  expect(outcomeOf({ ...walk, samples })).toEqual({ ok: false, problem: 'unreadable' });
 });

@@ -5,7 +5,7 @@ import type { Outcome } from '@/types/outcome';
 import type { SlopeSample, Survey } from '@/types/read';
 import { lengthProblem, type LengthProblem } from '../../lengthProblem';
 import { SAMPLE_SPACING_M, type Walk } from '../walk';
-import { doubtOf, uncancelledShare } from './doubt';
+import { doubtOf, KNOWN_PHONE_PCT, uncancelledShare } from './doubt';
 import { lengthOf, waysOf, type Way } from './ends';
 import { fitWalk } from './fitWalk';
 import { groundPointsOf } from './ground';
@@ -22,6 +22,8 @@ const LANES_M = [-0.3, 0, 0.3];
 
 /** An unmeasured phone's own error is as large as a green's slope, so most of it has to cancel. */
 const MOST_UNCANCELLED = 0.5;
+/** As much as a usual green's whole slope. Such a survey says nothing, and is not worth a read. */
+const MOST_DOUBT_PCT = 2;
 
 export type SurveyFault = LengthProblem | 'notTurned' | 'unreadable';
 
@@ -80,6 +82,10 @@ export function* surveyWalk(
     return { ok: false, problem: 'notTurned' };
 
   const doubt = doubtOf(model, ways[0], stations, lengthM, isKnown);
+  if (doubt.sideGradePct > MOST_DOUBT_PCT) return { ok: false, problem: 'unreadable' };
+
   const survey = { lengthM, samples: stations.flatMap(samplesAt), doubt };
-  return { ok: true, value: { survey, calibration } };
+  // A read at the cup trusts what is stored, so a walk that is less sure than that teaches nothing.
+  const isSure = doubt.sideGradePct <= KNOWN_PHONE_PCT;
+  return { ok: true, value: { survey, calibration: isSure ? calibration : null } };
 }

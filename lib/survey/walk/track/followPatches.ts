@@ -23,6 +23,8 @@ const SCOUTS_AGREE_PX = 2.5;
 const MOST_STRAY_PX = 2.5;
 /** Fewer patches than this could agree by chance. */
 export const LEAST_FOLLOWED = 8;
+/** Each new template adds a little drift, so one is kept until it is this far out of shape. */
+const MOST_TEMPLATE_CHANGE = 0.05;
 
 export interface FollowedPatch extends Point {
   id: number;
@@ -31,9 +33,6 @@ export interface FollowedPatch extends Point {
   zoom: number;
   turnRad: number;
 }
-
-/** Each new template adds a little drift, so one is kept until it is this far out of shape. */
-const MOST_TEMPLATE_CHANGE = 0.05;
 
 interface PatchHop extends Hop {
   from: FollowedPatch;
