@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -26,6 +26,9 @@ const CONSTRAINTS: Constraint[] = [
 /** Refocusing changes the focal length. Exposure stays free, to follow the golfer into shade. */
 const LOCKED_FOCUS: FocusOptions = { modes: ['AF'], adaptiveness: 'locked', autoResetAfter: null };
 
+/** Both systems resume by themselves when another user of the camera, such as face unlock, lets go. */
+const LONGEST_INTERRUPTION_MS = 2000;
+
 let systemPrompt: Promise<boolean> | undefined;
 
 async function requestAccess(): Promise<CameraAccess> {
@@ -47,6 +50,7 @@ function BackCamera<State, Findings>({
 }: CameraViewProps<State, Findings>): ReactNode {
   const cameraRef = useRef<CameraRef>(null);
   const [hasStarted, setHasStarted] = useState(false);
+  const [interruption, setInterruption] = useState<InterruptionReason | null>(null);
 
   const run = useMemo(() => job && createFrameJobRun(job), [job]);
   useEffect(() => run?.listen({ onReport, onError }), [run, onReport, onError]);
@@ -70,9 +74,12 @@ function BackCamera<State, Findings>({
     return () => void controller.resetFocus().catch(console.warn);
   }, [isFocusLocked, hasStarted]);
 
-  function reportInterruption(reason: InterruptionReason): void {
-    if (reason !== 'video-device-not-available-in-background') onError(new Error(reason));
-  }
+  const giveUp = useEffectEvent((reason: InterruptionReason) => onError(new Error(reason)));
+  useEffect(() => {
+    if (!interruption || interruption === 'video-device-not-available-in-background') return;
+    const timer = setTimeout(() => giveUp(interruption), LONGEST_INTERRUPTION_MS);
+    return () => clearTimeout(timer);
+  }, [interruption]);
 
   return (
     <Camera
@@ -86,7 +93,8 @@ function BackCamera<State, Findings>({
       orientationSource="interface"
       allowHapticsAndSystemSoundsPlayback
       onStarted={() => setHasStarted(true)}
-      onInterruptionStarted={reportInterruption}
+      onInterruptionStarted={setInterruption}
+      onInterruptionEnded={() => setInterruption(null)}
       onError={onError}
     />
   );

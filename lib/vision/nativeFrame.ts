@@ -7,7 +7,11 @@ export interface NativeFrame {
   width: number;
   height: number;
   timestamp: number;
-  /** How the buffer lies against a portrait screen. Nearly every back camera says `left`. */
+  /**
+   * How the buffer lies against a portrait screen. A usual back camera is iOS's `landscapeRight` and
+   * Android's 90°, and vision-camera 5.2.3 calls both `left`. Check that on every upgrade: Android's
+   * naming is reported as a bug (margelo/react-native-vision-camera#4096), so it may become `right`.
+   */
   orientation: 'up' | 'down' | 'left' | 'right';
   isMirrored: boolean;
   /** 3 × 3, column by column. */
