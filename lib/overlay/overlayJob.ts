@@ -4,8 +4,7 @@
  * one strip for one kind of disc, and whatever has been found is followed from frame to frame.
  */
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
-import { distanceBetween } from '@/lib/maths/point';
-import { findDiscs, windowAround, type DiscSearch, type PixelWindow } from '@/lib/vision/findDiscs';
+import { findDiscs, isCovered, windowAround, type PixelWindow } from '@/lib/vision/findDiscs';
 import { lensOf } from '@/lib/vision/lens';
 import { clarityOf, measureDisc, type Disc } from '@/lib/vision/measureDisc';
 import {
@@ -15,6 +14,8 @@ import {
   type TurfMatches,
 } from '@/lib/vision/turfAnchor';
 import type { FrameInfo, FrameJob, LumaFrame } from '@/types/camera';
+import { findCups } from './findCups';
+import { measureCup } from './measureCup';
 
 /** From the phone to the ball, for a golfer who crouches close behind it or stands well back. */
 const BALL_RANGE_M = { least: 0.9, usual: 2, most: 4.5 };
@@ -35,7 +36,7 @@ const CUP_BAND = { from: 0.08, to: 0.56 };
 const SIDE_MARGIN = 0.15;
 
 /** How many places one frame's search may try. Small discs need them closer, so a narrower strip. */
-const PLACES_PER_FRAME = 2500;
+const PLACES_PER_FRAME = { ball: 2500, cup: 7500 };
 /** With both in view, one frame in this many looks for others. It is odd, so each kind has turns. */
 const IDLE_SEARCH_PERIOD = 3;
 
@@ -58,7 +59,8 @@ interface FollowedDisc extends Disc {
 
 /** One kind of disc: what to look for, and those in view. */
 interface Watch {
-  search: Omit<DiscSearch, 'window'>;
+  kind: 'ball' | 'cup';
+  size: { leastRadiusPx: number; mostRadiusPx: number; aspect: number };
   band: { from: number; to: number };
   /** How far through its band the search has got. */
   searchedPx: number;
@@ -75,14 +77,12 @@ interface OverlayState {
 function startOverlay(frame: FrameInfo, lengthM: number): OverlayState {
   'worklet';
   const focalPx = lensOf(frame).fy;
-  const ballSearch: Watch['search'] = {
-    shade: 'lighter',
+  const ballSize: Watch['size'] = {
     leastRadiusPx: (focalPx * BALL_RADIUS_M) / BALL_RANGE_M.most,
     mostRadiusPx: (focalPx * BALL_RADIUS_M) / BALL_RANGE_M.least,
     aspect: 1,
   };
-  const cupSearch: Watch['search'] = {
-    shade: 'darker',
+  const cupSize: Watch['size'] = {
     leastRadiusPx: Math.max(
       LEAST_CUP_RADIUS_PX,
       (focalPx * CUP_RADIUS_M) / (lengthM + BALL_RANGE_M.most),
@@ -92,30 +92,43 @@ function startOverlay(frame: FrameInfo, lengthM: number): OverlayState {
   };
   return {
     anchor: createTurfAnchor(),
-    balls: { search: ballSearch, band: BALL_BAND, searchedPx: 0, discs: [] },
-    cups: { search: cupSearch, band: CUP_BAND, searchedPx: 0, discs: [] },
+    balls: { kind: 'ball', size: ballSize, band: BALL_BAND, searchedPx: 0, discs: [] },
+    cups: { kind: 'cup', size: cupSize, band: CUP_BAND, searchedPx: 0, discs: [] },
     frameCount: 0,
   };
 }
 
+function find({ kind, size }: Watch, frame: LumaFrame, window: PixelWindow, known: Disc[]): Disc[] {
+  'worklet';
+  return kind === 'cup'
+    ? findCups(frame, { ...size, window }, known)
+    : findDiscs(frame, { ...size, window, shade: 'lighter' }, known);
+}
+
 function follow(watch: Watch, frame: LumaFrame): void {
   'worklet';
-  const { search } = watch;
-  watch.discs = watch.discs.flatMap((last) => {
+  const followed: FollowedDisc[] = [];
+  for (const last of watch.discs) {
     const guess = { ...last, x: last.x + last.stepXPx, y: last.y + last.stepYPx };
+    const atGuess =
+      watch.kind === 'cup'
+        ? measureCup(frame, guess, watch.size)
+        : measureDisc(frame, guess, 'lighter');
     const window = windowAround(guess, STRAY_RADII * last.radiusYPx);
-    const disc =
-      measureDisc(frame, guess, search.shade) ?? findDiscs(frame, { ...search, window }).at(0);
-    return disc ? [{ ...disc, stepXPx: disc.x - last.x, stepYPx: disc.y - last.y }] : [];
-  });
+    const disc = atGuess ?? find(watch, frame, window, followed).at(0);
+    if (!disc || isCovered(disc, followed)) continue;
+    followed.push({ ...disc, stepXPx: disc.x - last.x, stepYPx: disc.y - last.y });
+  }
+  watch.discs = followed;
 }
 
 function nextStrip(watch: Watch, frame: LumaFrame): PixelWindow {
   'worklet';
-  const { band, search } = watch;
+  const { kind, band, size } = watch;
   const [top, bottom] = [SIDE_MARGIN * frame.height, (1 - SIDE_MARGIN) * frame.height];
-  const pixelsPerPlace = search.leastRadiusPx * Math.max(1, search.leastRadiusPx * search.aspect);
-  const widthPx = (PLACES_PER_FRAME * pixelsPerPlace) / (bottom - top);
+  const pixelsPerPlace =
+    size.leastRadiusPx * Math.max(1, Math.floor(size.leastRadiusPx * size.aspect));
+  const widthPx = (PLACES_PER_FRAME[kind] * pixelsPerPlace) / (bottom - top);
   const left = band.from * frame.width + watch.searchedPx;
   const end = band.to * frame.width;
   watch.searchedPx = left + widthPx < end ? watch.searchedPx + widthPx : 0;
@@ -124,18 +137,11 @@ function nextStrip(watch: Watch, frame: LumaFrame): PixelWindow {
 
 function searchNextStrip(watch: Watch, frame: LumaFrame): void {
   'worklet';
-  const window = nextStrip(watch, frame);
-  const found = findDiscs(frame, { ...watch.search, window }).map((disc) => ({
-    ...disc,
-    stepXPx: 0,
-    stepYPx: 0,
-  }));
-  const distinct: FollowedDisc[] = [];
-  for (const disc of watch.discs.concat(found)) {
-    const isKnown = distinct.some((known) => distanceBetween(known, disc) < disc.radiusYPx);
-    if (!isKnown) distinct.push(disc);
-  }
-  watch.discs = distinct.sort((a, b) => clarityOf(b) - clarityOf(a)).slice(0, MOST_FOLLOWED);
+  const found = find(watch, frame, nextStrip(watch, frame), watch.discs);
+  watch.discs = watch.discs
+    .concat(found.map((disc) => ({ ...disc, stepXPx: 0, stepYPx: 0 })))
+    .sort((a, b) => clarityOf(b) - clarityOf(a))
+    .slice(0, MOST_FOLLOWED);
 }
 
 function stepOverlay(state: OverlayState, frame: LumaFrame): OverlayFindings {

@@ -45,7 +45,7 @@ export function isCovered(point: Point, outlines: Ellipse[]): boolean {
   );
 }
 
-export function suits(disc: Disc, search: DiscSearch): boolean {
+export function suits(disc: Disc, search: Omit<DiscSearch, 'shade'>): boolean {
   'worklet';
   const { left, top, right, bottom } = search.window;
   const stretch = disc.radiusXPx / (disc.radiusYPx * search.aspect);
