@@ -8,11 +8,13 @@ interface Props {
   step: string;
   title: string;
   detail: string;
+  /** For a screen that announces the step along with something else. */
+  isSilent?: boolean;
 }
 
 /** What the golfer should do now. A screen reader says it as it changes. */
-export function Prompt({ step, title, detail }: Props): ReactNode {
-  useAnnouncement(`${title}. ${detail}`);
+export function Prompt({ step, title, detail, isSilent }: Props): ReactNode {
+  useAnnouncement(isSilent ? null : `${title}. ${detail}`);
   return (
     <View testID={`step-${step}`} style={styles.prompt}>
       <Text role="heading" variant="smallFigure" centred>

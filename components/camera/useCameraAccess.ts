@@ -9,7 +9,7 @@ interface CameraAccessState {
 }
 
 /** Asks for the camera, and checks again on each return to the app, as from Settings. */
-export function useCameraAccess(): CameraAccessState {
+export function useCameraAccess(isNeeded = true): CameraAccessState {
   const { camera } = useServices();
   const isForeground = useIsForeground();
   const [access, setAccess] = useState<CameraAccessState['access']>('asking');
@@ -19,8 +19,8 @@ export function useCameraAccess(): CameraAccessState {
   }, [camera]);
 
   useEffect(() => {
-    if (isForeground) recheck();
-  }, [isForeground, recheck]);
+    if (isNeeded && isForeground) recheck();
+  }, [isNeeded, isForeground, recheck]);
 
   return { access, recheck };
 }

@@ -16,8 +16,8 @@ interface Props extends ComponentProps<typeof ResultView> {
 
 /** A real read's two views, one tap apart. */
 export function LiveOrMap({ readId, prefersLive, ...result }: Props): ReactNode {
-  const { access } = useCameraAccess();
   const isOnGreenAllowed = useAccess('plumb') === 'open';
+  const { access } = useCameraAccess(prefersLive && isOnGreenAllowed);
   const [chosenView, setChosenView] = useState<'live' | 'map' | null>(null);
 
   const opensLive = prefersLive && (access === 'granted' || access === 'asking');

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
+import * as prompts from '@/components/camera/Prompt';
 import { openResult } from '@/dev/testing/openResult';
 import { pass, press } from '@/dev/testing/renderApp';
-import * as prompts from './SightPrompt';
 
 const HIDDEN = { includeHiddenElements: true };
 const SIGHTED = { frameScale: 0.5, framesPerS: 10 };
@@ -13,6 +14,12 @@ async function sightResult() {
   const app = await openResult({ phone: SIGHTED });
   await pass(app.standIns.simulator.follow('sight'));
   return app;
+}
+
+function layOutPreview() {
+  const preview = screen.getByTestId('preview-surface', HIDDEN);
+  fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 390, height: 844 } } });
+  return preview;
 }
 
 test('a fresh read opens on the live view, with its figures before any sighting', async () => {
@@ -41,18 +48,44 @@ test('the line is sighted afresh after a spell in the background', async () => {
 });
 
 test('the ball can be pointed out with a button in place of a tap', async () => {
-  await sightResult();
-  const layout = { width: 390, height: 844 };
-  fireEvent(screen.getByTestId('preview-surface', HIDDEN), 'layout', { nativeEvent: { layout } });
+  await openResult({ phone: BLIND });
+  layOutPreview();
   await press('Sight');
+  await pass(1);
   await press('Ball');
   expect(screen.getByText('Point out the cup')).toBeOnTheScreen();
+});
+
+test('a stray touch on the picture leaves the figures and Save in place', async () => {
+  await openResult({ phone: BLIND });
+  await pass(0.5);
+  fireEvent(layOutPreview(), 'responderRelease', {
+    nativeEvent: { locationX: 20, locationY: 300 },
+  });
+  expect(screen.getByText('Tap the cup')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Aim 29 centimetres right/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+test('a double tap on Cancel does not go on to discard the read', async () => {
+  const { store } = await openResult({ phone: BLIND });
+  await press('Sight');
+  await pass(1);
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(store.getState().reads).toHaveLength(1);
+});
+
+test('locking the line does not cut the spoken read short', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await sightResult();
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Line locked. Aim 29/));
 });
 
 test('frames and samples render nothing', async () => {
   await openResult({ phone: BLIND });
   await pass(0.5);
-  const renders = jest.spyOn(prompts, 'SightPrompt');
+  const renders = jest.spyOn(prompts, 'Prompt');
   await pass(1);
   expect(renders).not.toHaveBeenCalled();
   await press('Adjust');
@@ -79,6 +112,14 @@ test('a read reopened from the history opens on the map', async () => {
   await press('Save');
   await act(async () => router.push(`/result/${store.getState().reads[0].id}?from=history`));
   expect(screen.getByLabelText(/Map of the putt/)).toBeOnTheScreen();
+});
+
+test('a read reopened from the history does not ask for the camera', async () => {
+  const { store, standIns } = await openResult({ phone: BLIND });
+  await press('Save');
+  const request = jest.spyOn(standIns.camera, 'requestAccess');
+  await act(async () => router.push(`/result/${store.getState().reads[0].id}?from=history`));
+  expect(request).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -1,26 +1,31 @@
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CAMERA_PROBLEMS } from '@/components/camera/cameraProblems';
 import { CameraScreen } from '@/components/camera/CameraScreen';
 import { GlassButton } from '@/components/camera/GlassButton';
+import { Prompt } from '@/components/camera/Prompt';
 import { Shutter } from '@/components/camera/Shutter';
+import { StatusPill } from '@/components/camera/StatusPill';
 import { MOTION_PROBLEMS } from '@/components/capture/motionProblems';
 import { Adjustments, type AdjustmentProps } from '@/components/result/Adjustments';
 import { ReadFigures } from '@/components/result/ReadFigures';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useIsMotionReduced } from '@/components/ui/reducedMotion';
-import { PALETTES, RADIUS, SPACE } from '@/components/ui/theme';
+import { SPACE } from '@/components/ui/theme';
 import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { planGround } from '@/lib/overlay/groundPlan';
 import { createOverlayJob } from '@/lib/overlay/overlayJob';
 import type { Size } from '@/types/geometry';
 import type { SolvedPutt } from '@/types/read';
 import { BallOnGreen } from './BallOnGreen';
+import { BallRing } from './BallRing';
+import { FloatingHint, FloatingPrompt } from './floating';
 import { LineOnGreen } from './LineOnGreen';
 import { PreviewSurface } from './PreviewSurface';
-import { SightPrompt, SightStatus } from './SightPrompt';
 import { ringCentre, SightRing } from './SightRing';
+import { SIGHT_WORDS } from './sightWords';
 import { Tool, ToolRail } from './ToolRail';
 import { useSighting } from './useSighting';
 
@@ -50,14 +55,15 @@ export function LiveResult({
   const [replayCount, setReplayCount] = useState(0);
   const job = useMemo(() => createOverlayJob(solution.lengthM), [solution.lengthM]);
   const plan = useMemo(() => planGround({ survey, solution }), [survey, solution]);
-  const { stage, view, motionProblem, takeReport, tap, restart } = useSighting({
-    survey,
-    solution,
-  });
+  const { stage, view, ballPlace, motionProblem, takeReport, tap, restart } = useSighting(
+    { survey, solution },
+    preview,
+  );
 
+  const { status, hint, prompt } = SIGHT_WORDS[stage];
   const isHeld = stage === 'held';
+  /** The golfer chose Sight. At no other time do the figures or their actions give way. */
   const isPointing = stage === 'needsBall' || stage === 'needsCup';
-  const prompt = !isHeld && stage !== 'noCup' && <SightPrompt stage={stage} />;
   const isPromptInPanel = isPointing || hasLargeText;
 
   useEffect(() => {
@@ -65,7 +71,7 @@ export function LiveResult({
   }, [motionProblem, onFailure]);
 
   const drawing = (
-    <PreviewSurface onResize={setPreview} onTap={(point) => tap(point, preview)}>
+    <PreviewSurface onResize={setPreview} onTap={tap}>
       {isHeld && <LineOnGreen plan={plan} solution={solution} view={view} preview={preview} />}
       {isHeld && (
         <BallOnGreen
@@ -76,6 +82,7 @@ export function LiveResult({
           preview={preview}
         />
       )}
+      {(stage === 'noCup' || stage === 'needsCup') && <BallRing place={ballPlace} />}
       {isPointing && <SightRing preview={preview} />}
     </PreviewSurface>
   );
@@ -97,7 +104,7 @@ export function LiveResult({
   const shutter = (
     <Shutter
       label={stage === 'needsBall' ? 'Ball' : 'Cup'}
-      onPress={() => tap(ringCentre(preview), preview)}
+      onPress={() => tap(ringCentre(preview))}
       left={<Button kind="quiet" label="Cancel" onPress={() => restart('searching')} />}
     />
   );
@@ -111,15 +118,20 @@ export function LiveResult({
       onClose={router.back}
       mayLock={!isHeld}
       overlay={drawing}
-      status={<SightStatus stage={stage} />}
+      status={<StatusPill {...status} />}
       corner={<GlassButton icon="map-outline" label="Show the map" onPress={onShowMap} />}
       stage={
         <>
-          {prompt && !isPromptInPanel && <View style={styles.floating}>{prompt}</View>}
+          {hint && <FloatingHint words={hint} />}
+          {prompt && !isPromptInPanel && <FloatingPrompt {...prompt} />}
           {!isPointing && tools}
         </>
       }
-      controls={isPointing ? shutter : footer}
+      controls={
+        <DoubleTapGuard step={isPointing ? stage : 'read'} style={styles.controls}>
+          {isPointing ? shutter : footer}
+        </DoubleTapGuard>
+      }
     >
       {!isPointing && isAdjusting && (
         <Adjustments
@@ -128,19 +140,16 @@ export function LiveResult({
           onLengthChange={onLengthChange}
         />
       )}
-      {!isPointing && <ReadFigures solution={solution} isBrief />}
-      {isPromptInPanel && prompt}
+      {!isPointing && (
+        <ReadFigures
+          solution={solution}
+          isBrief
+          announcedFirst={`${prompt?.title ?? status.label}.`}
+        />
+      )}
+      {prompt && isPromptInPanel && <Prompt step="sight" {...prompt} isSilent={!isPointing} />}
     </CameraScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  floating: {
-    marginHorizontal: SPACE.gap,
-    marginBottom: SPACE.small,
-    padding: SPACE.gap,
-    borderRadius: RADIUS.hero,
-    backgroundColor: PALETTES.dark.glass,
-    pointerEvents: 'none',
-  },
-});
+const styles = StyleSheet.create({ controls: { gap: SPACE.small } });

@@ -72,7 +72,7 @@ export function SideTag({ label, figure, ...hanging }: SideTagProps): ReactNode 
 const useStyles = themedStyles((palette) => ({
   hung: { position: 'absolute', width: ROOM },
   above: { left: -ROOM / 2, top: -72, height: 53, alignItems: 'center' },
-  beside: { left: -ROOM - CLEAR_OF_LINE, top: -14, alignItems: 'flex-end' },
+  beside: { left: -ROOM - CLEAR_OF_LINE, top: -28, alignItems: 'flex-end' },
   goldPlate: {
     paddingVertical: 3,
     paddingHorizontal: 10,

@@ -17,13 +17,18 @@ interface LiveSighting {
   stage: SightingStage;
   /** Follows frames and samples, without a render. */
   view: SharedValue<PuttView | null>;
+  /** Where the preview shows the ball that was taken. */
+  ballPlace: SharedValue<Point | null>;
   motionProblem: MotionProblem | null;
   takeReport: (report: FrameReport<OverlayFindings>) => void;
-  tap: (point: Point, preview: Size) => void;
+  tap: (point: Point) => void;
   restart: (stage: 'searching' | 'needsBall') => void;
 }
 
-export function useSighting({ survey, solution: { lengthM, riseM } }: SolvedPutt): LiveSighting {
+export function useSighting(
+  { survey, solution: { lengthM, riseM } }: SolvedPutt,
+  preview: Size,
+): LiveSighting {
   const calibration = useAppSelector((state) => state.calibration);
   const lengthDoubtM = survey.doubt.lengthM;
   const sighting = useMemo(
@@ -32,11 +37,13 @@ export function useSighting({ survey, solution: { lengthM, riseM } }: SolvedPutt
   );
   const [stage, setStage] = useState(sighting.stage);
   const view = useSharedValue<PuttView | null>(null);
+  const ballPlace = useSharedValue<Point | null>(null);
   const staleSinceS = useRef<number | null>(null);
 
   function show(): void {
     staleSinceS.current = null;
     view.set(sighting.view);
+    ballPlace.set(sighting.ballPlace(preview));
     if (sighting.stage !== stage) setStage(sighting.stage);
   }
 
@@ -56,12 +63,13 @@ export function useSighting({ survey, solution: { lengthM, riseM } }: SolvedPutt
   return {
     stage,
     view,
+    ballPlace,
     motionProblem: problem,
     takeReport(report) {
       sighting.takeReport(report);
       show();
     },
-    tap(point, preview) {
+    tap(point) {
       sighting.tap(point, preview);
       show();
     },

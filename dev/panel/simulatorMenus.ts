@@ -52,6 +52,7 @@ export const SIMULATOR_MENUS: Record<string, Menu> = {
     Yellow: { ballColour: 'yellow' },
     Orange: { ballColour: 'orange' },
     Marker: { hasMarker: true },
+    'Two balls': { hasSecondBall: true },
   },
   Cup: { Plain: {}, 'White liner': { hasCupLiner: true }, Flagstick: { hasFlagstick: true } },
   Walk: {

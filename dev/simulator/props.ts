@@ -37,6 +37,7 @@ const SHADOW: Look = { outline: 'oval', colour: COLOURS.shadow, finish: 'shadow'
 /** Where a shadow falls, for each metre of height. The sun is high, to the left and behind. */
 const SHADOW_REACH = { x: 0.6, y: 0.35 };
 
+export const SECOND_BALL_SPOT = { x: -0.35, y: 0 };
 const MARKER_RADIUS_M = 0.012;
 const FLAGSTICK = { radiusM: 0.007, pieceM: 0.15, pieces: 14 };
 
@@ -125,6 +126,7 @@ export function putterHead(green: Green, spot: Point): Shape {
 export function puttProps({
   putt,
   hasMarker,
+  hasSecondBall,
   hasFlagstick,
   hasCupLiner,
   ballColour,
@@ -137,6 +139,7 @@ export function puttProps({
     ...(hasMarker
       ? [disc(putt, ballSpot, MARKER_RADIUS_M, flat('steel'))]
       : ball(putt, ballSpot, ballColour)),
+    ...(hasSecondBall ? ball(putt, SECOND_BALL_SPOT, 'white') : []),
   ];
 }
 

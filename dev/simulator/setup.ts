@@ -30,6 +30,8 @@ interface PhoneSetup {
 interface PlaySetup {
   putt: Putt;
   hasMarker: boolean;
+  /** Someone else's ball, beside the golfer's and as far from the cup. */
+  hasSecondBall: boolean;
   hasFlagstick: boolean;
   hasCupLiner: boolean;
   /**
@@ -79,6 +81,7 @@ const DEFAULT_PHONE: PhoneSetup = {
 export const DEFAULT_PLAY: PlaySetup = {
   putt: PUTTS.rightToLeft,
   hasMarker: false,
+  hasSecondBall: false,
   hasFlagstick: false,
   hasCupLiner: false,
   handling: 'careful',

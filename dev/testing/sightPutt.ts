@@ -1,3 +1,4 @@
+import { distanceBetween } from '@/lib/maths/point';
 import { planGround } from '@/lib/overlay/groundPlan';
 import { createOverlayJob } from '@/lib/overlay/overlayJob';
 import { drawPicture } from '@/lib/overlay/picture';
@@ -61,6 +62,10 @@ export function sightPutt(
 
     /** Taps where the preview shows this spot of the green. */
     tap: (x, y) => sighting.tap(truePlace(x, y), PREVIEW),
+
+    /** How far the drawn line starts from the golfer's ball in the preview. */
+    ballErrorPoints: () =>
+      distanceBetween(drawPicture(plan, sighting.view, PREVIEW).places.ball, truePlace(0, 0)),
 
     /** How far, along the turf, the drawn aim marker is from the true aim in the preview. */
     aimErrorCm() {

@@ -37,6 +37,8 @@ export function sightOf(disc: Disc, lens: Intrinsics): Sight {
 export class Mark {
   /** What kept it in the latest frame. */
   keptBy: 'disc' | 'turf' | 'gyroscope' = 'gyroscope';
+  /** The golfer chose it, so no other can be mistaken for it. */
+  readonly isPointedOut: boolean;
 
   private steadyRay: Vector3;
   private radiusRad: number | null;
@@ -48,6 +50,7 @@ export class Mark {
     { ray, radiusRad }: Sight,
     turf: TurfView,
   ) {
+    this.isPointedOut = radiusRad === null;
     this.steadyRay = phone.toSteady(ray);
     this.radiusRad = radiusRad;
     this.tieToTurf(ray, turf);
@@ -57,15 +60,16 @@ export class Mark {
     return { ray: this.phone.fromSteady(this.steadyRay), radiusRad: this.radiusRad };
   }
 
+  isOnOneOf(discs: Sight[]): boolean {
+    return this.nearestInReach(discs, this.sight.ray) !== undefined;
+  }
+
   /** `discs` are those of the mark's own kind. */
   follow(turf: TurfView, discs: Sight[]): void {
     const byTurf = this.rayByTurf(turf);
     if (!turf.homography) this.reachRad = REACH_RAD.carried;
     const expected = byTurf ?? this.sight.ray;
-    const disc = discs
-      .filter(({ ray }) => dot(ray, expected) > Math.cos(this.reachRad))
-      .sort((a, b) => dot(b.ray, expected) - dot(a.ray, expected))
-      .at(0);
+    const disc = this.nearestInReach(discs, expected);
 
     if (disc) {
       this.keptBy = 'disc';
@@ -77,6 +81,13 @@ export class Mark {
     this.radiusRad = disc?.radiusRad ?? null;
     this.steadyRay = this.phone.toSteady(ray);
     this.tieToTurf(ray, turf);
+  }
+
+  private nearestInReach(discs: Sight[], expected: Vector3): Sight | undefined {
+    return discs
+      .filter(({ ray }) => dot(ray, expected) > Math.cos(this.reachRad))
+      .sort((a, b) => dot(b.ray, expected) - dot(a.ray, expected))
+      .at(0);
   }
 
   private rayByTurf({ lens, homography }: TurfView): Vector3 | null {

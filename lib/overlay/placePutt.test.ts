@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
 import { rotate, rotationBy } from '@/lib/maths/rotation';
 import { magnitude, normalise, scale, subtract } from '@/lib/maths/vector';
-import { bestPair, placePutt } from './placePutt';
+import { fittingPairs, placePutt } from './placePutt';
 
 const UP = [0, 0, 1];
 const PHONE_M = [0, -2, 1.4];
@@ -57,9 +57,9 @@ test('one ray for both ball and cup places nothing', () => {
 test("on a practice green, the ball and cup that lie the putt's length apart are chosen", () => {
   const balls = [ballAt(0.3, 0.6), ballAt(0, 0)];
   const cups = [cupAt(-1, 4.5), cupAt(0, 3)];
-  expect(bestPair(FLAT_PUTT, balls, cups, UP)).toMatchObject({ ball: balls[1], cup: cups[1] });
+  expect(fittingPairs(FLAT_PUTT, balls, cups, UP)).toEqual([{ ball: balls[1], cup: cups[1] }]);
 });
 
 test('a pitch mark at the right distance is not taken for the cup', () => {
-  expect(bestPair(FLAT_PUTT, [ballAt(0, 0)], [seen([0, 3, 0], 0.025)], UP)).toBeNull();
+  expect(fittingPairs(FLAT_PUTT, [ballAt(0, 0)], [seen([0, 3, 0], 0.025)], UP)).toEqual([]);
 });

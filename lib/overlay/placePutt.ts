@@ -17,6 +17,9 @@ const PITCH_DOUBT_RAD = 1.5 * RAD_PER_DEG;
 /** A share of a disc's size. It allows for a blurred edge and an assumed lens. */
 const SIZE_DOUBT = 0.15;
 
+/** A pair whose misfit is this much over another's is no rival to it. */
+const CLEARLY_WORSE = 0.6;
+
 export interface KnownPutt {
   lengthM: number;
   /** A standard deviation. */
@@ -85,21 +88,15 @@ export function misfitOf(putt: KnownPutt, ball: Sight, cup: Sight, up: Vector3):
   return placePutt(putt, ball, cup, up)?.sizeMisfit ?? Infinity;
 }
 
-/** Of the balls and cups in view, the two that look most like this putt's. Null if none could be. */
-export function bestPair(
+/** Of the balls and cups in view, every two that could be this putt's, unless clearly beaten. */
+export function fittingPairs(
   putt: KnownPutt,
   balls: Sight[],
   cups: Sight[],
   up: Vector3,
-): { ball: Sight; cup: Sight } | null {
-  const pairs = balls
-    .flatMap((ball) =>
-      cups.map((cup) => ({
-        ball,
-        cup,
-        misfit: misfitOf(putt, ball, cup, up),
-      })),
-    )
-    .filter(({ misfit }) => misfit <= 1);
-  return pairs.sort((a, b) => a.misfit - b.misfit)[0] ?? null;
+): { ball: Sight; cup: Sight }[] {
+  const pairs = balls.flatMap((ball) => cups.map((cup) => ({ ball, cup })));
+  const misfits = pairs.map(({ ball, cup }) => misfitOf(putt, ball, cup, up));
+  const mostMisfit = Math.min(1, Math.min(...misfits) + CLEARLY_WORSE);
+  return pairs.filter((_, index) => misfits[index] <= mostMisfit);
 }

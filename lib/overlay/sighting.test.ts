@@ -1,4 +1,5 @@
 import { planePutt, PUTTS } from '@/dev/simulator/green';
+import { SECOND_BALL_SPOT } from '@/dev/simulator/props';
 import { asSerialised } from '@/dev/testing/asSerialised';
 import { sightPutt } from '@/dev/testing/sightPutt';
 import { createOverlayJob } from './overlayJob';
@@ -6,7 +7,11 @@ import { createOverlayJob } from './overlayJob';
 /** Frames are slow to draw, so these phones film slowly, and at half size where that will do. */
 const SLOW = { framesPerS: 6 };
 const SMALL = { ...SLOW, frameScale: 0.5 };
-const NOTHING_TO_FIND = { hasMarker: true, hasFlagstick: true, hasCupLiner: true };
+
+const { start, step } = createOverlayJob(3);
+const SEEING_ONLY_TURF = {
+  job: { start, step: (state, frame) => ({ ...step(state, frame), balls: [], cups: [] }) },
+};
 
 function sightedFor(seconds, ...options) {
   const golfer = sightPutt(...options);
@@ -15,7 +20,7 @@ function sightedFor(seconds, ...options) {
 }
 
 function pointedOut(setup) {
-  const golfer = sightedFor(1, { ...NOTHING_TO_FIND, ...setup });
+  const golfer = sightedFor(1, setup, SEEING_ONLY_TURF);
   golfer.tap(0, 0);
   golfer.tap(0, 3);
   return golfer;
@@ -80,7 +85,7 @@ test('pointing out a 3 m putt for a 1.5 m read is refused', () => {
 });
 
 test('pointing out the cup first is refused, since the break would be drawn backwards', () => {
-  const { sighting, tap } = sightedFor(1, { ...SMALL, ...NOTHING_TO_FIND });
+  const { sighting, tap } = sightedFor(1, SMALL, SEEING_ONLY_TURF);
   tap(0, 3);
   tap(0, 0);
   expect(sighting.stage).toBe('misfit');
@@ -93,8 +98,65 @@ test('a cup too far off to find takes one tap', () => {
   expect(sighting.stage).toBe('held');
 });
 
+test.each([{ hasFlagstick: true }, { hasCupLiner: true }])('a cup with %j takes no tap', (cup) => {
+  expect(sightedFor(3, { ...SLOW, ...cup }).aimErrorCm()).toBeLessThan(2);
+});
+
+test('a marked ball takes one tap', () => {
+  const { tap, film, aimErrorCm } = sightedFor(2.5, { ...SMALL, hasMarker: true });
+  tap(0, 0);
+  film(0.2);
+  expect(aimErrorCm()).toBeLessThan(2);
+});
+
+describe('with two balls that both fit', () => {
+  const TWO_BALLS = { ...SMALL, hasSecondBall: true };
+
+  test('no line is drawn until the golfer chooses', () => {
+    expect(sightedFor(3, TWO_BALLS).sighting).toMatchObject({ stage: 'several', view: null });
+  });
+
+  test("one tap draws the line from the golfer's own", () => {
+    const { tap, film, ballErrorPoints } = sightedFor(3, TWO_BALLS);
+    tap(0, 0);
+    film(0.5);
+    expect(ballErrorPoints()).toBeLessThan(3);
+  });
+
+  test('a tap on the other ball moves the line to it', () => {
+    const { tap, film, ballErrorPoints } = sightedFor(3, TWO_BALLS);
+    tap(SECOND_BALL_SPOT.x, SECOND_BALL_SPOT.y);
+    film(0.2);
+    tap(0, 0);
+    film(0.2);
+    expect(ballErrorPoints()).toBeLessThan(3);
+  });
+});
+
+test('a golfer who asks to point out both is not given the cup that was found', () => {
+  const { sighting, tap, film } = sightedFor(2.5, SMALL);
+  sighting.restart('needsBall');
+  tap(0, 0);
+  film(0.5);
+  expect(sighting.stage).toBe('needsCup');
+});
+
+test('a tapped ball is let go when only the gyroscope has held it for long', () => {
+  const { simulation, sighting, tap } = sightedFor(1, SMALL, SEEING_ONLY_TURF);
+  tap(0, 0);
+  simulation.isFilming = false;
+  simulation.run(2.5);
+  expect(sighting.stage).toBe('lost');
+});
+
+test('a touch on the aim marker does not pull the line off a cup in plain sight', () => {
+  const { tap, aimErrorCm } = sightedFor(3, SMALL);
+  tap(0.29, 3);
+  expect(aimErrorCm()).toBeLessThan(2);
+});
+
 test('a tap on the cup corrects a misplaced one', () => {
-  const { tap, aimErrorCm } = sightedFor(1, { ...SMALL, ...NOTHING_TO_FIND });
+  const { tap, aimErrorCm } = sightedFor(1, SMALL, SEEING_ONLY_TURF);
   tap(0, 0);
   tap(0.3, 3);
   tap(0, 3);
