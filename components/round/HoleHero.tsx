@@ -16,8 +16,9 @@ import type { Putt, Scorecard } from '@/types/round';
 import { PuttChips } from './PuttChips';
 import { PuttEditor } from './PuttEditor';
 
-/** With less height between the system's bars the hole gives up its frame, to keep the keys in sight. */
-const TALL_SCREEN = 750;
+/** The heights between the system's bars that these need, if every key is to stay in sight. */
+const HEIGHT_FOR_FRAME = 715;
+const HEIGHT_FOR_LARGE_FIGURE = 750;
 
 /** Confirms what was just logged, since the round moves on at once. */
 function describeLatestHole(card: Scorecard): string {
@@ -32,7 +33,8 @@ function describeLatestHole(card: Scorecard): string {
 export function HoleHero({ card }: { card: Scorecard }): ReactNode {
   const units = useUnits();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height - insets.top - insets.bottom >= TALL_SCREEN;
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
+  const isTall = height >= HEIGHT_FOR_LARGE_FIGURE;
   const [editedPutt, setEditedPutt] = useState<Putt | null>(null);
   const hole = currentHoleOf(card);
   const draft = currentDraftOf(card);
@@ -54,7 +56,7 @@ export function HoleHero({ card }: { card: Scorecard }): ReactNode {
       )}
     </>
   );
-  if (!isTall) return <Row style={styles.line}>{contents}</Row>;
+  if (height < HEIGHT_FOR_FRAME) return <Row style={styles.line}>{contents}</Row>;
   return (
     <Card kind="hero" style={styles.hero}>
       {contents}
