@@ -57,6 +57,14 @@ test('reopening says why not while another round is in play', async () => {
   expect(screen.getByText('Finish the round in play first.')).toBeOnTheScreen();
 });
 
+test('a deleted round has left the list on going back to it', async () => {
+  await renderApp({ url: '/round', isPaid: true, stored: asStored(FINISHED) });
+  await press(/Heath Links/);
+  await press('Delete round');
+  await press('Delete round and putts');
+  expect(screen.getByText(/No rounds yet/)).toBeOnTheScreen();
+});
+
 test('deleting a round asks first', async () => {
   const { store } = await openRecap();
   await press('Delete round');

@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
-import { useAppSelector } from '@/store/hooks';
 import { selectPastScorecards } from '@/store/rounds';
 import { PastRoundCard } from './PastRoundCard';
 
 export function PastRoundsScreen(): ReactNode {
-  const cards = useAppSelector(selectPastScorecards);
+  const cards = useShownSelector(selectPastScorecards);
   return (
     <Screen frame="header" scrolls={cards.length === 0}>
       <Stack.Screen options={{ title: 'Past rounds' }} />

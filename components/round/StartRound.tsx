@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShownSelector } from '@/components/app/useShownSelector';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Choices, type Choice } from '@/components/ui/Choices';
@@ -9,9 +10,10 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/components/ui/theme';
 import { recentCourses, tidyCourseName } from '@/lib/rounds/courses';
 import { HOLE_COUNT } from '@/lib/rounds/holes';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { roundStarted } from '@/store/roundActions';
 import { selectPastScorecards } from '@/store/rounds';
 import type { Round } from '@/types/round';
@@ -30,7 +32,7 @@ const BACK_NINE_START = 10;
 
 export function StartRound(): ReactNode {
   const dispatch = useAppDispatch();
-  const pastCards = useAppSelector(selectPastScorecards);
+  const pastCards = useShownSelector(selectPastScorecards);
   const [course, setCourse] = useState('');
   const [startHole, setStartHole] = useState(1);
   const [mode, setMode] = useState(pastCards.at(0)?.round.mode ?? 'withReads');
@@ -106,6 +108,10 @@ export function StartRound(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  holeLabel: { alignItems: 'center', justifyContent: 'space-between' },
+  holeLabel: {
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -SPACE.small,
+  },
   otherTee: { paddingHorizontal: 0 },
 });
