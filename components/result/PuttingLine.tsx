@@ -4,6 +4,9 @@ import { PALETTES, usePalette } from '@/components/ui/theme';
 import type { Point } from '@/types/geometry';
 import { toMap, toPolyline, type MapView } from './mapView';
 
+/** A narrower range lies under the aim's lozenge, whose shape its ticks would only spoil. */
+const NARROWEST_RANGE = 22;
+
 export interface DrawnLine {
   path: Point[];
   aimOffsetCm: number;
@@ -43,11 +46,13 @@ export function PuttingLine({ view, path, aimOffsetCm, lengthM, isSecond }: Prop
 
 /** A bar with a tick at each end, across the points where the true aim may lie. */
 export function AimRange({ left, right }: { left: Point; right: Point }): ReactNode {
+  const palette = usePalette();
+  if (right.x - left.x < NARROWEST_RANGE) return null;
   return (
     <Path
       d={`M${left.x} ${left.y - 5} v10 m0 -5 H${right.x} m0 -5 v10`}
       fill="none"
-      stroke={usePalette().accent}
+      stroke={palette.accent}
       strokeWidth={1.5}
     />
   );
