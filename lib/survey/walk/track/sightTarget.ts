@@ -2,7 +2,8 @@
 import { BALL_RADIUS_M, CUP_RADIUS_M } from '@/lib/constants';
 import { findDiscs, windowAround } from '@/lib/vision/findDiscs';
 import { lensOf } from '@/lib/vision/lens';
-import type { Disc, Shade } from '@/lib/vision/measureDisc';
+import type { Shade } from '@/lib/vision/findEdges';
+import type { Disc } from '@/lib/vision/measureDisc';
 import type { LumaFrame } from '@/types/camera';
 import type { Point, Size } from '@/types/geometry';
 
