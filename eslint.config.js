@@ -45,7 +45,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    ignores: [...TESTS, 'e2e/**', 'dev/testing/**'],
+    ignores: [...TESTS, 'e2e/**', 'dev/testing/**', 'dev/tour/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': [
