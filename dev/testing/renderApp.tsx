@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 import { StyleSheet } from 'react-native';
 import { Providers } from '@/components/app/Providers';
 import { createStore } from '@/store/createStore';
@@ -15,12 +16,14 @@ Object.assign(jest.requireMock('react-native-reanimated'), {
 /**
  * Opens the whole app at `url` on stand-ins, past the intro and under fake timers.
  * `stored` is what the phone already holds, and `prepare` sets the stand-ins up before launch.
+ * `onRender` is called whenever any part of the app has rendered.
  */
 export async function renderApp({
   url = '/',
   stored = {},
   isPaid = false,
   prepare = (_standIns) => {},
+  onRender = () => {},
 } = {}) {
   const storage = await storageHolding({
     entitlement: { active: isPaid, trialEndsAt: null, checkedAt: new Date().toISOString() },
@@ -30,7 +33,7 @@ export async function renderApp({
   const standIns = createStandIns(storage);
   standIns.billing.account = isPaid ? 'active' : 'none';
   prepare(standIns);
-  return launch(standIns, url);
+  return launch(standIns, url, onRender);
 }
 
 /** Kills the app and opens it again on the same phone. */
@@ -39,13 +42,15 @@ export function relaunchApp(standIns, url = '/') {
   return launch(standIns, url);
 }
 
-async function launch(standIns, url) {
+async function launch(standIns, url, onRender = () => {}) {
   const store = createStore(standIns);
   renderRouter('app', {
     initialUrl: url,
     wrapper: ({ children }) => (
       <Providers services={standIns} store={store}>
-        {children}
+        <Profiler id="app" onRender={onRender}>
+          {children}
+        </Profiler>
       </Providers>
     ),
   });
