@@ -23,7 +23,7 @@ export function LiveOrMap({ readId, prefersLive, ...result }: Props): ReactNode 
   const opensLive = prefersLive && (access === 'granted' || access === 'asking');
   const isLive = isOnGreenAllowed && (chosenView ? chosenView === 'live' : opensLive);
 
-  const openPlumb = (): void => router.push(`/plumb?readId=${readId}`);
+  const openPlumb = (): void => router.navigate(`/plumb?readId=${readId}`);
   const fallBackToMap = useCallback((cause: string) => {
     showToast('error', cause);
     setChosenView('map');

@@ -122,7 +122,7 @@ export function LiveResult({
       corner={<GlassButton icon="map-outline" label="Show the map" onPress={onShowMap} />}
       stage={
         <>
-          {hint && <FloatingHint words={hint} />}
+          {hint && !hasLargeText && <FloatingHint words={hint} />}
           {prompt && !isPromptInPanel && <FloatingPrompt {...prompt} />}
           {!isPointing && tools}
         </>

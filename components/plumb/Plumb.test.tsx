@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openResult } from '@/dev/testing/openResult';
 import { pass, press, renderApp } from '@/dev/testing/renderApp';
 import { rounds } from '@/store/collections';
@@ -17,11 +17,33 @@ async function startRead(phone) {
   return standIns;
 }
 
+async function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  await pass(0.5);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await pass(0);
+}
+
 test('check 11: with the camera denied, a read opens in plumb-only mode with a link to Settings', async () => {
   const { device } = await startRead({ camera: 'denied' });
   expect(screen.getByRole('heading', { name: 'Plumb only' })).toBeOnTheScreen();
   await press('Open Settings');
   expect(device.settingsOpenedCount).toBe(1);
+});
+
+test('plumb-only mode calls no side once a level phone is upright', async () => {
+  const { simulator } = await startRead({ camera: 'denied', sensorErrors: 'off' });
+  expect(screen.getByText('Hold upright')).toBeOnTheScreen();
+  await pass(simulator.follow('plumb'));
+  expect(screen.getByText('Too close to call')).toBeOnTheScreen();
+});
+
+test('a double tap on Calibrate opens one calibration', async () => {
+  await startRead({ camera: 'denied' });
+  await pressTwice('Calibrate');
+  await press('Close');
+  expect(screen).toHavePathname('/read');
 });
 
 test('plumb-only mode offers a level read', async () => {
@@ -46,6 +68,13 @@ test('with motion denied too, the plumb is blocked with an explanation', async (
 test("after a read, the arrow shows the measured slope's side", async () => {
   await openPlumb();
   expect(screen.getByText('Breaks left')).toBeOnTheScreen();
+});
+
+test('a double tap on Plumb opens one plumb', async () => {
+  const { store } = await openResult({ phone: BLIND });
+  await pressTwice('Plumb');
+  await press('Close');
+  expect(screen).toHavePathname(`/result/${store.getState().reads[0].id}`);
 });
 
 test('Done waits until the phone is upright', async () => {

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import { useServices } from '@/components/app/services';
 import { CameraShell } from '@/components/camera/CameraShell';
 import { Prompt } from '@/components/camera/Prompt';
-import { StatusPill } from '@/components/camera/StatusPill';
 import { CaptureProblem } from '@/components/capture/CaptureProblem';
 import { MOTION_PROBLEMS } from '@/components/capture/motionProblems';
 import { Button } from '@/components/ui/Button';
 import { LozengeRule } from '@/components/ui/ornaments';
 import { GROW, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { LiveSlope } from './LiveSlope';
 import { PlumbLine } from './PlumbLine';
-import { SideArrow, type Side } from './SideArrow';
 import { usePlumb } from './usePlumb';
 
 const CAUSES = { denied: 'Camera access is off', absent: 'This phone has no back camera' };
@@ -22,16 +21,10 @@ interface Props {
   onClose: () => void;
 }
 
-function sideOf(slopePct: number): Side {
-  if (slopePct === 0) return { toward: null, label: 'Too close to call' };
-  const toward = slopePct > 0 ? 'right' : 'left';
-  return { toward, label: `Falls ${Math.abs(slopePct)}% ${toward}` };
-}
-
 /** What a read opens in without the camera. It stores nothing, and spends no free read. */
 export function PlumbOnlyScreen({ access, onLevelRead, onClose }: Props): ReactNode {
   const { device } = useServices();
-  const { leanDeg, slopePct, plumb, problem, retry } = usePlumb();
+  const { leanDeg, plumb, problem, retry } = usePlumb();
 
   if (problem) {
     return <CaptureProblem problem={MOTION_PROBLEMS[problem]} onRetry={retry} onClose={onClose} />;
@@ -39,13 +32,7 @@ export function PlumbOnlyScreen({ access, onLevelRead, onClose }: Props): ReactN
   return (
     <CameraShell
       onClose={onClose}
-      status={
-        slopePct === null ? (
-          <StatusPill kind="warning" label="Hold upright" />
-        ) : (
-          <SideArrow {...sideOf(slopePct)} />
-        )
-      }
+      status={<LiveSlope plumb={plumb} />}
       stage={<PlumbLine leanDeg={leanDeg} hasBob />}
       controls={<Button label="Use a level read" onPress={onLevelRead} />}
     >
@@ -71,7 +58,7 @@ export function PlumbOnlyScreen({ access, onLevelRead, onClose }: Props): ReactN
           <Button
             kind="outlined"
             label="Calibrate"
-            onPress={() => router.push('/calibrate')}
+            onPress={() => router.navigate('/calibrate')}
             style={GROW}
           />
         )}

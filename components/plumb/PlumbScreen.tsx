@@ -25,8 +25,7 @@ function sideOf(read: Read): Side {
 function PlumbOverRead({ read }: { read: Read }): ReactNode {
   const dispatch = useAppDispatch();
   const playHaptic = useHaptics();
-  const { leanDeg, slopePct, plumb, problem, retry } = usePlumb();
-  const isUpright = slopePct !== null;
+  const { leanDeg, isUpright, plumb, problem, retry } = usePlumb();
 
   function save(): void {
     dispatch(reads.saved([{ ...read, plumbDeg: plumb.leanDeg }]));

@@ -5,27 +5,27 @@ import { Plumb } from '@/lib/plumb/plumb';
 import { useAppSelector } from '@/store/hooks';
 
 interface LivePlumb extends ReturnType<typeof useMotion> {
-  /** Follows every sample. This and the slope are null unless the phone is upright. */
+  /** Follows every sample. Null unless the phone is upright. */
   leanDeg: SharedValue<number | null>;
-  /** Changes only by whole percent. Positive where the right side is low. */
-  slopePct: number | null;
-  /** For what is read once, and not drawn. */
-  plumb: Pick<Plumb, 'leanDeg' | 'isCalibrated'>;
+  isUpright: boolean;
+  /** Always up to date, but its changes render nothing. */
+  plumb: Omit<Plumb, 'take'>;
 }
 
 export function usePlumb(): LivePlumb {
   const calibration = useAppSelector((state) => state.calibration);
   const plumb = useMemo(() => new Plumb(calibration), [calibration]);
   const leanDeg = useSharedValue<number | null>(null);
-  const [slopePct, setSlopePct] = useState<number | null>(null);
+  const [isUpright, setIsUpright] = useState(false);
 
   const motion = useMotion({
     onSample(sample) {
       plumb.take(sample);
       leanDeg.set(plumb.leanDeg);
-      if (plumb.slopePct !== slopePct) setSlopePct(plumb.slopePct);
+      const isUprightNow = plumb.leanDeg !== null;
+      if (isUprightNow !== isUpright) setIsUpright(isUprightNow);
     },
   });
 
-  return { ...motion, leanDeg, slopePct, plumb };
+  return { ...motion, leanDeg, isUpright, plumb };
 }
