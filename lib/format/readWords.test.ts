@@ -46,14 +46,18 @@ test('a range that covers both sides still gives a point to putt at', () => {
 });
 
 test('a range that covers both sides but never leaves the cup is aimed inside it', () => {
-  expect(aimHeadline({ ...doubtful, aimRangeCm: 3 }, 'm')).toBe('Inside the cup');
+  expect(aimRangeWords({ ...doubtful, aimRangeCm: 3 }, 'm')).toMatch(/^Inside the cup/);
 });
 
 describe('an aim under 1 cm with a wider range', () => {
   const flat = { aimOffsetCm: 0.3, aimRangeCm: 4, breakDir: 'straight', path: pathThrough(0, 0) };
 
-  test('is straight', () => {
-    expect(aimHeadline(flat, 'm')).toBe('Straight');
+  test('is too close to call', () => {
+    expect(aimHeadline(flat, 'm')).toBe('Too close to call');
+  });
+
+  test('is most likely straight', () => {
+    expect(aimRangeWords(flat, 'm')).toMatch(/most likely straight$/);
   });
 
   test('may break either way', () => {

@@ -23,10 +23,8 @@ export function formatAimPoint(offsetCm: number, units: Units): string {
 }
 
 export function aimHeadline(aim: Aim, units: Units): string {
-  if (aim.breakDir === 'straight') return 'Straight';
-  if (!isTooCloseToCall(aim)) return formatAimPoint(aim.aimOffsetCm, units);
-  const isInsideCup = Math.abs(aim.aimOffsetCm) + aim.aimRangeCm < 100 * CUP_RADIUS_M;
-  return isInsideCup ? 'Inside the cup' : 'Too close to call';
+  if (isTooCloseToCall(aim)) return 'Too close to call';
+  return aim.breakDir === 'straight' ? 'Straight' : formatAimPoint(aim.aimOffsetCm, units);
 }
 
 /** Where the headline names no side, this still gives the golfer a point to putt at. */
@@ -36,7 +34,10 @@ export function aimRangeWords(aim: Aim, units: Units): string {
     const [left, middle, right] = [-aimRangeCm, 0, aimRangeCm].map((fromAimCm) =>
       formatAimPoint(aimOffsetCm + fromAimCm, units),
     );
-    return `Between ${left} and ${right}, most likely ${middle}`;
+    const isInsideCup = Math.abs(aimOffsetCm) + aimRangeCm < 100 * CUP_RADIUS_M;
+    const opening = isInsideCup ? 'Inside the cup, between' : 'Between';
+    const likeliest = aim.breakDir === 'straight' ? 'straight' : middle;
+    return `${opening} ${left} and ${right}, most likely ${likeliest}`;
   }
   const [near, far] = [-aimRangeCm, aimRangeCm].map((fromAimCm) =>
     formatAside(Math.abs(aimOffsetCm) + fromAimCm, units, aimOffsetCm),
