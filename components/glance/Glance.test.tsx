@@ -16,6 +16,11 @@ async function finishIntro() {
   for (const button of ['Skip', 'Continue', 'Continue with 3 free reads']) await press(button);
 }
 
+async function follow({ standIns }, url) {
+  act(() => standIns.glance.openLink(url));
+  await pass(0);
+}
+
 const LINKS = [
   ['borrowline://read', 'Mark the ball'],
   ['borrowline://speed', 'Stimp in use'],
@@ -75,9 +80,11 @@ describe('the Live Activity', () => {
   });
 
   test('can be turned off without troubling the round', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
     await open('/round', [newCard()], ({ glance }) => glance.setActivitiesOn(false));
     await holeFromThreeMetres();
     expect(screen.getByText('1 hole, 1 putt · +0.60 vs tour')).toBeOnTheScreen();
+    warn.mockRestore();
   });
 });
 
@@ -105,6 +112,11 @@ describe('from a cold start', () => {
     expect(home()).toBeOnTheScreen();
   });
 
+  test('a link opens its screen on Android, where the router is promised it', async () => {
+    await launchBy(Promise.resolve('borrowline://speed'));
+    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+  });
+
   test('an unknown link lands on Home', async () => {
     await launchBy('borrowline://_sitemap');
     expect(home()).toBeOnTheScreen();
@@ -114,6 +126,15 @@ describe('from a cold start', () => {
     await launchBy('borrowline://speed', { stored: { settings: { hasSeenIntro: false } } });
     await finishIntro();
     expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+  });
+
+  test('a second link during the intro takes the first one’s place', async () => {
+    const stored = { settings: { hasSeenIntro: false } };
+    await follow(await launchBy('borrowline://read', { stored }), 'borrowline://speed');
+    await finishIntro();
+    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    act(() => router.back());
+    expect(home()).toBeOnTheScreen();
   });
 
   test('the read link obeys the paywall', async () => {
@@ -126,8 +147,11 @@ describe('from a cold start', () => {
     expect(screen.getByText('This round is Log only')).toBeOnTheScreen();
   });
 
-  test('a quick action opens its screen, with a way back to Home', async () => {
-    await renderApp({ prepare: ({ glance }) => (glance.launchAction = 'borrowline://speed') });
+  test.each([
+    ['iOS', 'borrowline:///'],
+    ['Android', Promise.resolve('borrowline:///')],
+  ])('a quick action on %s opens its screen, with a way back to Home', async (_, link) => {
+    await launchBy(link, { prepare: ({ glance }) => (glance.launchAction = 'borrowline://speed') });
     expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
     act(() => router.back());
     expect(home()).toBeOnTheScreen();
@@ -140,11 +164,6 @@ describe('from a cold start', () => {
 });
 
 describe('in the running app', () => {
-  async function follow({ standIns }, url) {
-    act(() => standIns.glance.openLink(url));
-    await pass(0);
-  }
-
   test.each(LINKS)('%s replaces what was open, leaving only Home beneath', async (url, words) => {
     await follow(await renderApp({ url: '/history', isPaid: true }), url);
     expect(screen.getAllByText(words)[0]).toBeOnTheScreen();

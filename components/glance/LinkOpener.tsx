@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '@/components/app/services';
 import { routeOfLink, type LinkRoute } from '@/lib/glance/links';
@@ -12,6 +12,8 @@ import { isLoaded } from '@/store/persistence/status';
 export function LinkOpener(): null {
   const { glance } = useServices();
   const pathname = usePathname();
+  // Unlike `router.canDismiss`, this knows of a launch link's screen before the stack has drawn it.
+  const areTabsCovered = useSegments()[0] !== '(tabs)';
   const isReady = useAppSelector(
     ({ storageStatus, settings }) => isLoaded(storageStatus) && settings.hasSeenIntro,
   );
@@ -22,7 +24,7 @@ export function LinkOpener(): null {
     if (!route || !isReady) return;
     waitingRoute.current = null;
     if (route === pathname) return;
-    if (router.canDismiss()) router.dismissAll();
+    if (areTabsCovered) router.dismissAll();
     router.navigate(route);
   });
 
