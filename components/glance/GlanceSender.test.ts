@@ -9,11 +9,13 @@ const shownHoles = () => system.surfaces.activities.map(({ hole }) => hole);
 
 let system, sender, now;
 beforeEach(async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
   now = new Date('2026-06-06T08:00:00Z');
   system = new FakeGlance();
   sender = new GlanceSender(system, () => now);
   await sender.send(onHole(1));
 });
+afterEach(() => jest.restoreAllMocks());
 
 test('nothing is sent when nothing shown has changed', async () => {
   const onChange = jest.fn();
@@ -49,6 +51,13 @@ test('a refused activity is asked for again with the next change', async () => {
   system.setActivitiesOn(true);
   await sender.send(onHole(2));
   expect(shownHoles()).toEqual(['2']);
+});
+
+test('the system’s reason for a refusal is logged', async () => {
+  await sender.send(noRound);
+  system.setActivitiesOn(false);
+  await sender.send(onHole(1));
+  expect(console.warn).toHaveBeenCalledWith(new Error('Live Activities are turned off.'));
 });
 
 test('a refused widget doesn’t hold the activity back', async () => {

@@ -18,13 +18,13 @@ export class GlanceSender {
 
   /**
    * Each waits for the one before, so that a new round never adopts an activity that is ending.
-   * A refusal doesn't concern the round: what was refused is asked again with the next change.
+   * A refusal doesn't concern the round: it is logged, and asked again with the next change.
    */
   send({ widget, activity }: Glance): Promise<unknown> {
     this.sending = this.sending.then(() =>
-      Promise.allSettled([
-        this.showWidget(widget),
-        activity ? this.showActivity(activity) : this.endActivity(),
+      Promise.all([
+        this.showWidget(widget).catch(console.warn),
+        this.showActivity(activity).catch(console.warn),
       ]),
     );
     return this.sending;
@@ -37,7 +37,8 @@ export class GlanceSender {
     this.sentWidget = json;
   }
 
-  private async showActivity(content: ActivityContent): Promise<void> {
+  private async showActivity(content: ActivityContent | null): Promise<void> {
+    if (!content) return this.endActivity();
     const json = JSON.stringify(content);
     if (json === this.sentActivity) return;
     if (this.service.hasActivity()) {
