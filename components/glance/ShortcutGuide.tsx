@@ -23,7 +23,7 @@ const TRIGGERS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'mic-outline',
     title: 'Siri',
-    text: 'Say “Siri, read my putt”. There is nothing more to set up.',
+    text: 'Say “Hey Siri, read my putt”.',
   },
   {
     icon: 'phone-portrait-outline',
@@ -51,8 +51,15 @@ export function ShortcutGuide(): ReactNode {
     <Screen frame="header" footer={<Button label="Open Shortcuts" onPress={openShortcuts} />}>
       <Stack.Screen options={{ title: 'Shortcuts' }} />
       <SectionTitle>Make the shortcut</SectionTitle>
-      <Card kind="hero">
-        <Text selectable variant="smallFigure" tone="accent" centred maxFontSizeMultiplier={1.4}>
+      <Card kind="hero" style={styles.linkCard}>
+        <Text
+          selectable
+          variant="smallFigure"
+          tone="accent"
+          centred
+          maxFontSizeMultiplier={1.4}
+          style={styles.link}
+        >
           {linkTo('read')}
         </Text>
       </Card>
@@ -79,6 +86,9 @@ export function ShortcutGuide(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The text has the padding, so that a long press anywhere on the card offers Copy.
+  linkCard: { padding: 0 },
+  link: { padding: SPACE.card },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   words: { flex: 1 },
 });
