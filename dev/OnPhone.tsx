@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import type { ReactNode } from 'react';
 import { phoneServices } from '@/phone/services';
 import { Root } from '@/Root';
@@ -6,7 +7,14 @@ import { FakeBilling } from './billing.fake';
 import { PhoneTools } from './panel/PhoneTools';
 import { phoneShelf } from './recorder/phoneShelf';
 
-const services = { ...phoneServices, billing: new FakeBilling(phoneServices.now) };
+// Kept outside the app's storage, so that a plan outlasts Delete all data as a real one does.
+const billingFile = new File(Paths.document, 'fake-billing.json');
+const billing = new FakeBilling(phoneServices.now);
+billing.remember(billingFile.exists ? billingFile.textSync() : null, (switches) =>
+  billingFile.write(switches),
+);
+
+const services = { ...phoneServices, billing };
 const store = createStore(services);
 
 export default function OnPhone(): ReactNode {

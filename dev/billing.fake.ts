@@ -44,6 +44,15 @@ export class FakeBilling implements Billing {
     return () => void this.listeners.delete(listener);
   };
 
+  /** A real store remembers a purchase. This starts from the switches last kept, and keeps changes. */
+  remember(kept: string | null, keep: (switches: string) => void): void {
+    if (kept) this.set(JSON.parse(kept));
+    this.onChange(() => {
+      const { account, trialEndsAt, isSlow, isOffline, isRefusing } = this;
+      keep(JSON.stringify({ account, trialEndsAt, isSlow, isOffline, isRefusing }));
+    });
+  }
+
   private report(): BillingAnswer {
     if (this.account === 'expired') {
       return { active: false, trialEndsAt: addDays(this.now(), -1).toISOString() };

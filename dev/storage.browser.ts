@@ -38,12 +38,8 @@ export class BrowserStorage extends FakeStorage {
   }
 }
 
-/** A real store remembers a purchase, so the fake one keeps its switches across a reload. */
 export function keepAcrossReloads(billing: FakeBilling): void {
-  billing.set(JSON.parse(localStorage.getItem(BILLING_KEY) ?? '{}'));
-  billing.onChange(() => {
-    const { account, trialEndsAt, isSlow, isOffline, isRefusing } = billing;
-    const switches = { account, trialEndsAt, isSlow, isOffline, isRefusing };
-    localStorage.setItem(BILLING_KEY, JSON.stringify(switches));
-  });
+  billing.remember(localStorage.getItem(BILLING_KEY), (switches) =>
+    localStorage.setItem(BILLING_KEY, switches),
+  );
 }
