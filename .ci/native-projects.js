@@ -59,6 +59,11 @@ test('both platforms open borrowline:// links', () => {
   assert.match(read(APP_MANIFEST), /android:scheme="borrowline"/);
 });
 
+test('both platforms open the dev server’s QR code', () => {
+  assert.match(read(INFO_PLIST), /<string>exp\+borrowline</);
+  assert.match(read(APP_MANIFEST), /android:scheme="exp\+borrowline"/);
+});
+
 test('iOS explains the camera and the motion sensors in our words', () => {
   assert.deepEqual(
     captures(read(INFO_PLIST), /NS(\w+)UsageDescription<\/key>\s*<string>Borrowline/g),

@@ -2,6 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
+// The app's source is outside this small project.
 config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;
