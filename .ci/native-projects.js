@@ -31,6 +31,14 @@ async function mergedPermissions() {
   return [...new Set(asked)].sort();
 }
 
+test('iOS starts from a scene, without which an Xcode 27 build stops at launch', () => {
+  assert.match(
+    read(INFO_PLIST),
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  assert.match(read('ios/Borrowline/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+});
+
 test('iOS has a widget target', () => {
   const project = read('ios/Borrowline.xcodeproj/project.pbxproj');
   assert.match(project, /com\.apple\.product-type\.app-extension/);

@@ -29,7 +29,10 @@ const QUICK_ACTIONS: QuickActions.Action[] = [
 const widget = createWidget('GreenWidget', GreenWidget);
 const activities = createLiveActivity('RoundActivity', RoundActivity);
 
-/** Reported once, although the library keeps it for as long as the app runs. */
+/**
+ * Reported once, although the library keeps it for as long as the app runs.
+ * On iOS the library misses it: see the limits in docs/lock-screen.md.
+ */
 let launchAction = QuickActions.initial;
 
 export const glance: GlanceService = {
