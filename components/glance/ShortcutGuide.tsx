@@ -78,8 +78,7 @@ export function ShortcutGuide(): ReactNode {
         </Card>
       ))}
       <Text variant="hint" tone="secondary" centred>
-        With no set-up, touch and hold Borrowline’s icon for a new read. Or add its widget to your
-        Home Screen or Lock Screen.
+        Borrowline’s widget starts a read too. Add it to your Home Screen or Lock Screen.
       </Text>
     </Screen>
   );
