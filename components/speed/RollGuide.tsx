@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { SPACE, usePalette } from '@/components/ui/theme';
+import { NumberedSteps } from '@/components/ui/NumberedSteps';
+import { usePalette } from '@/components/ui/theme';
 
 const STEPS = [
   'Stand a pace behind a ball, on the flattest stretch you can find.',
@@ -42,19 +41,7 @@ export function RollGuide(): ReactNode {
   return (
     <Card>
       <StancePicture />
-      {STEPS.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <Text variant="smallFigure" tone="accent">
-            {index + 1}
-          </Text>
-          <Text style={styles.words}>{step}</Text>
-        </View>
-      ))}
+      <NumberedSteps steps={STEPS} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.gap },
-  words: { flex: 1 },
-});
