@@ -18,11 +18,12 @@ const MOST_SIZE_CHANGE = 1.4;
 
 /**
  * New balls are looked for in one strip of each frame. Near ones are cheap to find and may already
- * be rolling, so they get few strips. Radii are shares of the frame's width: about 0.3, 2.4 and 5 m off.
+ * be rolling, so they get few strips, and none among the trees at the top of the view. Sizes are shares
+ * of the frame's width, and the radii are those of balls about 0.3, 2.4 and 5 m off.
  */
 const SWEEPS = [
-  { leastRadius: 1 / 160, mostRadius: 1 / 20, strips: 2 },
-  { leastRadius: 1 / 300, mostRadius: 1 / 150, strips: 10 },
+  { leastRadius: 1 / 160, mostRadius: 1 / 20, start: 0.3, strips: 2 },
+  { leastRadius: 1 / 300, mostRadius: 1 / 150, start: 0, strips: 16 },
 ];
 
 export interface FollowedBall {
@@ -93,9 +94,9 @@ function findAgain(balls: FollowedBall[], frame: LumaFrame): Disc[] {
 function findNew(frame: LumaFrame, frameCount: number, known: Disc[]): Disc[] {
   'worklet';
   let discs: Disc[] = [];
-  for (const { leastRadius, mostRadius, strips } of SWEEPS) {
-    const stripPx = frame.width / strips;
-    const left = (frameCount % strips) * stripPx;
+  for (const { leastRadius, mostRadius, start, strips } of SWEEPS) {
+    const stripPx = ((1 - start) * frame.width) / strips;
+    const left = start * frame.width + (frameCount % strips) * stripPx;
     const search: DiscSearch = {
       window: { left, right: left + stripPx, top: 0, bottom: frame.height },
       shade: 'lighter',
