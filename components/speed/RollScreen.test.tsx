@@ -90,6 +90,14 @@ test('going back during the roll back returns to the first roll', async () => {
   expect(screen.getByLabelText('Stimp, 12 feet')).toBeOnTheScreen();
 });
 
+test('closing every screen, as a link does, gets past the roll back', async () => {
+  const { roll } = await openCamera();
+  await roll(atStimp(12));
+  await press('Roll back');
+  act(() => router.dismissAll());
+  expect(screen.getByLabelText('Green speed, 10 feet')).toBeOnTheScreen();
+});
+
 test('a call during the roll gives it up', async () => {
   const { roll, standIns } = await openCamera();
   await roll({ durationS: 1 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useHaptics } from '@/components/app/useHaptics';
@@ -12,6 +12,7 @@ import { useSetSpeed } from './useSetSpeed';
 
 /** A roll out, its result, and a roll back if the golfer wants one. Nothing is kept until Save. */
 export function RollScreen(): ReactNode {
+  const navigation = useNavigation();
   const units = useUnits();
   const playHaptic = useHaptics();
   const { save } = useSetSpeed();
@@ -25,7 +26,11 @@ export function RollScreen(): ReactNode {
   }
 
   // Android's back button and iOS's swipe give up the roll back, and not the first roll with it.
-  usePreventRemove(isRollingBack, showResult);
+  // A link into the app closes every screen first, and must get through.
+  usePreventRemove(isRollingBack, ({ data: { action } }) => {
+    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
+    else showResult();
+  });
 
   function takeOutcome(outcome: RollOutcome): void {
     if (!outcome.ok) return setProblem(outcome.problem);

@@ -49,7 +49,7 @@ export function useRollCapture(onOutcome: (outcome: RollOutcome) => void): LiveR
     const wasReady = roll.stage === 'ready';
     roll.addReport(report);
     track.set({ frame: report.frame, sightings: roll.track });
-    setStage(roll.stage);
+    if (roll.stage !== stage) setStage(roll.stage);
     if (roll.stage === 'ready' && !wasReady) playHaptic('tick');
     if (roll.outcome) onOutcome(roll.outcome);
   }
