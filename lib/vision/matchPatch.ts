@@ -111,13 +111,21 @@ function stepToward(patch: Patch, image: LumaImage, x: number, y: number): Match
 /**
  * Slides the patch from (x, y), which must be within a pixel or so, to where it fits best
  * (zero-mean Lucas-Kanade). Null if it leaves the image, or either picture is blank.
+ * A longer `settledStepPx` is quicker and coarser.
  */
-export function refinePatch(patch: Patch, image: LumaImage, x: number, y: number): Match | null {
+export function refinePatch(
+  patch: Patch,
+  image: LumaImage,
+  x: number,
+  y: number,
+  settledStepPx?: number,
+): Match | null {
   'worklet';
+  const leastStepPx = settledStepPx ?? SETTLED_STEP_PX;
   let match: Match = { x, y, correlation: 0 };
   for (let step = 0; step < MOST_STEPS; step++) {
     const next = stepToward(patch, image, match.x, match.y);
-    if (!next || Math.hypot(next.x - match.x, next.y - match.y) < SETTLED_STEP_PX) return next;
+    if (!next || Math.hypot(next.x - match.x, next.y - match.y) < leastStepPx) return next;
     match = next;
   }
   return match;

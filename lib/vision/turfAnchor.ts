@@ -39,6 +39,8 @@ export interface TurfAnchor {
   /** The most patches found in any frame. Those on sky or a blur never are. */
   mostFound: number;
   heldAtS: number;
+  /** See `refinePatch`. */
+  settledStepPx?: number;
 }
 
 export interface TurfMatches {
@@ -49,9 +51,9 @@ export interface TurfMatches {
 }
 
 /** An anchor that will take the first frame it is given. */
-export function createTurfAnchor(): TurfAnchor {
+export function createTurfAnchor(settledStepPx?: number): TurfAnchor {
   'worklet';
-  return { spots: [], mostFound: 0, heldAtS: -Infinity };
+  return { spots: [], mostFound: 0, heldAtS: -Infinity, settledStepPx };
 }
 
 function renew(anchor: TurfAnchor, frame: LumaFrame, velocityPxPerS: Point): void {
@@ -71,9 +73,14 @@ function renew(anchor: TurfAnchor, frame: LumaFrame, velocityPxPerS: Point): voi
   }
 }
 
-function matchNear(patch: Patch, frame: LumaFrame, guess: Point): Point | null {
+function matchNear(
+  patch: Patch,
+  frame: LumaFrame,
+  guess: Point,
+  settledStepPx?: number,
+): Point | null {
   'worklet';
-  const match = refinePatch(patch, frame, guess.x, guess.y);
+  const match = refinePatch(patch, frame, guess.x, guess.y, settledStepPx);
   return match && match.correlation >= LEAST_CORRELATION ? { x: match.x, y: match.y } : null;
 }
 
@@ -111,6 +118,7 @@ function movedTo(spot: Spot, place: Point, elapsedS: number): Spot {
 /** Moves the spots on to this frame, and returns those that were found in it. */
 function followSpots(anchor: TurfAnchor, frame: LumaFrame): Spot[] {
   'worklet';
+  const { settledStepPx } = anchor;
   const elapsedS = frame.timeS - anchor.heldAtS;
   const found: Spot[] = [];
   const missed: Spot[] = [];
@@ -120,11 +128,12 @@ function followSpots(anchor: TurfAnchor, frame: LumaFrame): Spot[] {
     const { patch } = spot;
     const coasted = coast(spot, elapsedS);
     const guess = correct(coasted, outcomes);
-    let place = matchNear(patch, frame, guess);
+    let place = matchNear(patch, frame, guess, settledStepPx);
     if (!place && searchCount < MOST_SEARCHES) {
       const isWide = found.length < NEIGHBOURS && searchCount < MOST_WIDE_SEARCHES;
       const reachPx = isWide ? WIDE_REACH_PX : NARROW_REACH_PX;
-      place = matchNear(patch, frame, searchPatch(patch, frame, guess.x, guess.y, reachPx));
+      const likeliest = searchPatch(patch, frame, guess.x, guess.y, reachPx);
+      place = matchNear(patch, frame, likeliest, settledStepPx);
       searchCount++;
     }
     if (place) {
