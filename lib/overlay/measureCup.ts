@@ -49,7 +49,7 @@ function turfGreyBeside(image: LumaImage, { x, y }: Point, radiusPx: number): nu
     const row = clamp(Math.round(y + radii * radiusPx), 0, image.height - 1);
     return image.pixels[row * image.bytesPerRow + x];
   });
-  return middleOf(greys);
+  return Math.max(1, middleOf(greys));
 }
 
 /** Where the turf starts again along a row: null if the row is all turf, and infinite if it never does. */
@@ -92,8 +92,32 @@ function chordsFrom(cut: Cut, y: number, way: 1 | -1, mostRows: number): Chord[]
   return chords;
 }
 
+/**
+ * The column on which these rows balance, by how unlike the turf each pixel is. Their lips give it
+ * less well, since a thin one may blend to the turf's grey.
+ */
+function balanceColumn({ image, turfGrey }: Cut, chords: Chord[], radiusPx: number): number {
+  'worklet';
+  const middle = middleOf(chords.map((chord) => chord.x));
+  const first = Math.max(0, Math.floor(middle - radiusPx - 1));
+  const last = Math.min(image.width - 1, Math.ceil(middle + radiusPx + 1));
+  // A white liner must not outweigh the soil beyond it.
+  const mostWeight = 3 * UNLIKE_TURF * turfGrey;
+  let weightSum = 0;
+  let moment = 0;
+  for (const { y } of chords) {
+    for (let x = first; x <= last; x++) {
+      const grey = image.pixels[y * image.bytesPerRow + x];
+      const weight = Math.min(Math.abs(grey - turfGrey), mostWeight);
+      weightSum += weight;
+      moment += weight * x;
+    }
+  }
+  return moment / weightSum;
+}
+
 /** `body` holds the chords of at least half the longest. */
-function fitOutline(body: Chord[], longestPx: number): Disc {
+function fitOutline(cut: Cut, body: Chord[], longestPx: number): Disc {
   'worklet';
   const rows = body.map((chord) => chord.y);
   const [firstRow, lastRow] = [Math.min(...rows), Math.max(...rows)];
@@ -106,7 +130,7 @@ function fitOutline(body: Chord[], longestPx: number): Disc {
     return Math.abs(chord.lengthPx - expectedPx) < tolerancePx;
   });
   return {
-    x: middleOf(body.map((chord) => chord.x)),
+    x: balanceColumn(cut, body, longestPx / 2),
     y,
     radiusXPx: longestPx / 2,
     radiusYPx,
@@ -130,6 +154,6 @@ export function measureCup(image: LumaImage, inside: Point, size: CupSize): Disc
   const longest = chords.sort((a, b) => b.lengthPx - a.lengthPx).at(size.leastRadiusPx >> 1);
   if (!longest) return null;
   const body = chords.filter((chord) => chord.lengthPx >= longest.lengthPx / 2);
-  const cup = fitOutline(body, longest.lengthPx);
+  const cup = fitOutline(cut, body, longest.lengthPx);
   return cup.roundness >= LEAST_ROUNDNESS ? cup : null;
 }
