@@ -11,6 +11,8 @@ import { measureCup, UNLIKE_TURF, type CupSize } from './measureCup';
 
 /** Bounds the work in a cluttered picture. */
 const MOST_TRIES = 6;
+/** It takes a better outline to be found than to be followed. */
+const LEAST_ROUNDNESS = 0.6;
 
 export interface CupSearch extends CupSize {
   /** Where the cup's centre may lie. */
@@ -76,7 +78,8 @@ export function findCups(image: LumaImage, search: CupSearch, known: Ellipse[] =
     if (isCovered(spot, known) || isCovered(spot, tried)) continue;
     const cup = measureCup(image, spot, search);
     tried.push(cup ?? { ...spot, radiusXPx, radiusYPx });
-    if (cup && suits(cup, search) && !isCovered(cup, known.concat(cups))) cups.push(cup);
+    if (!cup || cup.roundness < LEAST_ROUNDNESS) continue;
+    if (suits(cup, search) && !isCovered(cup, known.concat(cups))) cups.push(cup);
   }
   return cups.sort((a, b) => clarityOf(b) - clarityOf(a));
 }

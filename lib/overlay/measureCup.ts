@@ -19,8 +19,8 @@ const MOST_GAP_PX = 2;
 const BODY_SHARE = Math.sqrt(3) / 2;
 /** A chord is on the ellipse within a share of the longest, or the blur of its ends if that is more. */
 const CHORD_TOLERANCE = { share: 0.2, leastPx: 1.5 };
-/** A flagstick and its shadow may spoil the rest of the chords. */
-const LEAST_ROUNDNESS = 0.6;
+/** A flagstick, its shadow and a blurred lip may spoil the rest of the chords. */
+const LEAST_ROUNDNESS = 0.3;
 
 /** How large a cup may look: its sideways radius, and its other radius as a share of that. */
 export interface CupSize {
