@@ -141,9 +141,11 @@ function nextStrip(watch: Watch, frame: LumaFrame): PixelWindow {
 function searchNextStrip(watch: Watch, frame: LumaFrame): void {
   'worklet';
   const found = find(watch, frame, nextStrip(watch, frame), watch.discs);
+  // Bunkers and gaps in trees pass for very clear cups, but they lie beyond the green.
+  const worthOf = (disc: Disc): number => (watch.kind === 'cup' ? disc.x : clarityOf(disc));
   watch.discs = watch.discs
     .concat(found.map((disc) => ({ ...disc, stepXPx: 0, stepYPx: 0 })))
-    .sort((a, b) => clarityOf(b) - clarityOf(a))
+    .sort((a, b) => worthOf(b) - worthOf(a))
     .slice(0, MOST_FOLLOWED);
 }
 
