@@ -61,7 +61,8 @@ export class Tour {
     this.note(`tap "${label}"`);
     this.tapCount++;
     this.coverage.countPress(this.view.route, label);
-    await this.cause(() => fireEvent.press(element), label);
+    // A handler's promise may be waiting for time to pass, so it is not awaited.
+    await this.cause(() => void fireEvent.press(element), label);
     // Deleting needs no room, so it is stored even while saves fail.
     if (label === 'Delete everything') this.savedPutts = [];
   }
@@ -77,6 +78,8 @@ export class Tour {
   async relaunch(url) {
     this.note(`relaunch at ${url}`);
     const { savedPutts } = this;
+    // React Native's mocks remember every call, which would keep each launch in memory.
+    jest.clearAllMocks();
     this.store = (await relaunchApp(this.standIns, url)).store;
     this.view = null;
     await this.lookAgain();

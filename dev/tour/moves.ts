@@ -114,9 +114,10 @@ async function changeAccount(tour, dice) {
   });
 }
 
-export function pickMove({ view, golferNeedsS }, dice) {
+export function pickMove({ view, golferNeedsS, store }, dice) {
   const canTap = view.controls.length > 0;
   const isPrompted = golferNeedsS > 0 || view.controls.some(({ label }) => SHUTTER.test(label));
+  const isLockedOut = store.getState().storageStatus === 'loadFailed';
   const moves = [
     { move: obeyPrompt, weight: view.prompt && isPrompted ? 500 : 0 },
     { move: tap, weight: canTap ? 75 : 0 },
@@ -124,7 +125,7 @@ export function pickMove({ view, golferNeedsS }, dice) {
     { move: type, weight: view.fields.length > 0 ? 30 : 0 },
     { move: pressAndroidBack, weight: view.hasHeader ? 10 : 3 },
     { move: startFault, weight: 5 },
-    { move: endFaults, weight: 3 },
+    { move: endFaults, weight: isLockedOut ? 40 : 3 },
     { move: idle, weight: 2 },
     { move: relaunch, weight: 3 },
     { move: openLink, weight: 1.5 },

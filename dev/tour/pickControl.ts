@@ -4,7 +4,7 @@ import { kindOf } from './Coverage';
 const LIKINGS = [
   { labels: /^(Delete everything|Log only)/, weight: 0.3 },
   { labels: /^(Home|Stats|Settings|Close|Cancel)$/, weight: 0.6 },
-  { labels: /^(Start|Resume|Roll|Edit putt|Save|Use this|Undo|Finish)/, weight: 3 },
+  { labels: /^(Start|Resume|New read|Roll|Edit putt|Save|Use this|Undo|Finish)/, weight: 3 },
   { labels: /^(Made|Missed \w+)$/, weight: 5 },
   { labels: /^# (metres|feet)$/, weight: 20 },
 ];
