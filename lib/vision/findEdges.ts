@@ -33,18 +33,28 @@ const LEAST_EDGE_STEP = 10;
 function profileAlong(image: LumaImage, from: Point, along: Point, count: number): number[] | null {
   'worklet';
   const { pixels, bytesPerRow, width, height } = image;
-  const profile: number[] = [];
+  const { x: fromX, y: fromY } = from;
+  const { x: stepX, y: stepY } = along;
+  const toX = fromX + stepX * (count - 1);
+  const toY = fromY + stepY * (count - 1);
+  const isInside =
+    Math.min(fromX, toX, fromY, toY) >= 0 &&
+    Math.max(fromX, toX) < width - 1 &&
+    Math.max(fromY, toY) < height - 1;
+  if (!isInside) return null;
+
+  const profile = new Array<number>(count);
   for (let index = 0; index < count; index++) {
-    const x = from.x + along.x * index;
-    const y = from.y + along.y * index;
-    if (!(x >= 0 && y >= 0 && x < width - 1 && y < height - 1)) return null;
+    const x = fromX + stepX * index;
+    const y = fromY + stepY * index;
     const column = x | 0;
     const row = y | 0;
     const at = row * bytesPerRow + column;
-    const below = at + bytesPerRow;
-    const upper = pixels[at] + (pixels[at + 1] - pixels[at]) * (x - column);
-    const lower = pixels[below] + (pixels[below + 1] - pixels[below]) * (x - column);
-    profile.push(upper + (lower - upper) * (y - row));
+    const upperLeft = pixels[at];
+    const lowerLeft = pixels[at + bytesPerRow];
+    const upper = upperLeft + (pixels[at + 1] - upperLeft) * (x - column);
+    const lower = lowerLeft + (pixels[at + bytesPerRow + 1] - lowerLeft) * (x - column);
+    profile[index] = upper + (lower - upper) * (y - row);
   }
   return profile;
 }
