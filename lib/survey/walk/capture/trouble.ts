@@ -5,14 +5,12 @@ import type { Handling } from './handling';
 
 export type Trouble = Blindness | 'lost' | 'running' | 'notFlat';
 
-/** How long each may last. The sensors alone carry the path for 2 s, to within a few centimetres. */
-export const PATIENCE_S: Record<Trouble, number> = {
-  dark: 2,
-  faint: 2,
-  lost: 2,
-  notFlat: 2,
-  running: 0.5,
-};
+/** A warning waits for this long, so that it doesn't flicker. */
+const WARNING_DELAY_S = 0.3;
+/** The sensors alone carry the path for this long, to within a few centimetres. */
+const LONGEST_TROUBLE_S = 2;
+/** Longer than a flick of the wrist, which sweeps the turf past as fast as a run does. */
+const LONGEST_RUN_S = 0.5;
 
 /** Past this, the camera sees more of the golfer or the distance than of the turf below. */
 const MOST_TILT_RAD = 30 * RAD_PER_DEG;
@@ -31,4 +29,27 @@ export function troubleOf(
   if (speedMps > MOST_SPEED_MPS || handling.bounceMps2 > MOST_BOUNCE_MPS2) return 'running';
   if (!findings) return 'lost';
   return findings.move ? null : (findings.blindness ?? 'lost');
+}
+
+/** Times the trouble. One kind that follows another without a break counts as the same spell. */
+export class TroubleWatch {
+  trouble: Trouble | null = null;
+  private troubledS = 0;
+  private runningS = 0;
+
+  advance(trouble: Trouble | null, stepS: number): void {
+    this.trouble = trouble;
+    this.troubledS = trouble ? this.troubledS + stepS : 0;
+    this.runningS = trouble === 'running' ? this.runningS + stepS : 0;
+  }
+
+  get warning(): Trouble | null {
+    return this.troubledS > WARNING_DELAY_S ? this.trouble : null;
+  }
+
+  /** The trouble, once it has lasted long enough to end a walk. */
+  get fault(): Trouble | null {
+    const isTooLong = this.troubledS > LONGEST_TROUBLE_S || this.runningS > LONGEST_RUN_S;
+    return isTooLong ? this.trouble : null;
+  }
 }

@@ -82,6 +82,12 @@ describe('the steps', () => {
     expect(walk.status).toMatchObject({ step: 'back', outcome: null });
   });
 
+  test('the ball in the ring allows Done, wherever the trail has strayed', () => {
+    const { walk, go } = afterHole();
+    go(0.1, { ball: SIGHTING });
+    expect(walk.status.canTap).toBe(true);
+  });
+
   test('the ring locks on the cup on the way out', () => {
     const { walk, go } = afterMark();
     go(0.1, { cup: SIGHTING });
@@ -148,6 +154,21 @@ describe('bad input', () => {
     const { walk, go } = afterMark();
     go(5, { speedMps: 1.9 });
     expect(walk.status).toMatchObject({ warning: null, outcome: null });
+  });
+
+  test('swinging a tilted phone back to flat is not a run', () => {
+    const { walk, go } = afterMark();
+    go(1.5, { forceMps2: [0, 8.5, 4.9] });
+    go(0.7, { speedMps: 3.2 });
+    go(1);
+    expect(walk.status).toMatchObject({ warning: null, outcome: null });
+  });
+
+  test('a loss and then darkness count together toward the 2 s', () => {
+    const { walk, go } = afterMark();
+    go(1.2, { move: null });
+    go(1.2, { move: null, blindness: 'dark' });
+    expect(walk.status.outcome).toEqual({ ok: false, problem: 'dark' });
   });
 
   test('Hole after 30 cm is too short', () => {

@@ -16,13 +16,13 @@ import type { Walk } from '../walk';
 import { advanceHandling, startHandling, type Handling } from './handling';
 import { KeyFrames } from './keyFrames';
 import { Trail } from './trail';
-import { PATIENCE_S, troubleOf, type Trouble } from './trouble';
+import { troubleOf, TroubleWatch, type Trouble } from './trouble';
 
 export type WalkStep = 'mark' | 'out' | 'back';
 export type CaptureFault = Trouble | LengthProblem | 'tooSlow';
 
-/** The ring holds its lock, and a warning waits, for this long, so that neither flickers. */
-const FLICKER_S = 0.3;
+/** The ring holds its lock for this long, so that it doesn't flicker. */
+const LOCK_HOLD_S = 0.3;
 /** A frame older than this no longer says what the camera sees. */
 const STALE_FRAME_S = 0.5;
 /** The frame at Mark was exposed before the tap, so this much of the motion before it is kept. */
@@ -56,20 +56,19 @@ export class WalkInProgress {
   private step: WalkStep = 'mark';
   private outcome: WalkStatus['outcome'] = null;
   private report: FrameReport<WalkFindings> | null = null;
-  private trouble: Trouble | null = null;
+  private readonly watch = new TroubleWatch();
   private readonly samples: MotionSample[] = [];
   private readonly keyFrames = new KeyFrames();
   private holeIndex = 0;
   private nowS = 0;
   private reportedAtS = -Infinity;
   private sightedAtS = 0;
-  private untroubledAtS = 0;
 
   get status(): WalkStatus {
     return {
       step: this.step,
       isLocked: this.sighting !== null,
-      warning: this.nowS - this.untroubledAtS > FLICKER_S ? this.trouble : null,
+      warning: this.watch.warning,
       canTap: this.canTap,
       outcome: this.outcome,
     };
@@ -79,10 +78,10 @@ export class WalkInProgress {
     return this.nowS - this.reportedAtS < STALE_FRAME_S;
   }
 
-  /** The last tap waits for half the way back, so that a double tap at the cup does no harm. */
+  /** Done waits for half the way back, or for sight of the ball, since the trail may have strayed. */
   private get canTap(): boolean {
     if (!this.trail) return this.isCameraLive;
-    return this.step === 'out' || this.trail.isHalfwayBack;
+    return this.step === 'out' || this.trail.isHalfwayBack || this.sighting !== null;
   }
 
   takeSample(sample: MotionSample): void {
@@ -97,7 +96,7 @@ export class WalkInProgress {
       ? advanceHandling(this.handling, sample, stepS)
       : startHandling(sample);
     this.trail?.turn(dot(sample.rateRadPerS, this.handling.up) * stepS);
-    this.watchForTrouble(this.handling);
+    this.watchForTrouble(this.handling, stepS);
   }
 
   takeReport(report: FrameReport<WalkFindings>): void {
@@ -128,16 +127,15 @@ export class WalkInProgress {
   private updateSighting(findings: WalkFindings): void {
     const sighting = findings[targetOf(this.step)];
     if (sighting) this.sightedAtS = this.nowS;
-    if (sighting || this.nowS - this.sightedAtS > FLICKER_S) this.sighting = sighting;
+    if (sighting || this.nowS - this.sightedAtS > LOCK_HOLD_S) this.sighting = sighting;
   }
 
-  private watchForTrouble(handling: Handling): void {
+  private watchForTrouble(handling: Handling, stepS: number): void {
     const findings = this.report && this.isCameraLive ? this.report.findings : null;
-    this.trouble = this.report && troubleOf(handling, this.trail?.speedMps ?? 0, findings);
-    if (!this.trouble) this.untroubledAtS = this.nowS;
+    const speedMps = this.trail?.speedMps ?? 0;
+    this.watch.advance(this.report && troubleOf(handling, speedMps, findings), stepS);
     if (this.step === 'mark') return;
-    const troubledS = this.nowS - this.untroubledAtS;
-    if (this.trouble && troubledS > PATIENCE_S[this.trouble]) this.fail(this.trouble);
+    if (this.watch.fault) this.fail(this.watch.fault);
     else if (this.nowS - this.samples[0].timeS > LONGEST_WALK_S) this.fail('tooSlow');
   }
 
@@ -154,7 +152,7 @@ export class WalkInProgress {
 
   private hole(trail: Trail): void {
     const isTooShort = trail.fromMarkM < SHORTEST_READ_M / TRAIL_SLACK;
-    if (isTooShort) return this.fail(this.trouble ?? 'tooShort');
+    if (isTooShort) return this.fail(this.watch.trouble ?? 'tooShort');
     this.holeIndex = this.keyFrames.keepLatest();
     trail.reachCup();
     this.goTo('back');
