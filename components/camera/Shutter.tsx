@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
 const SHUTTER_SIZE = 78;
 
@@ -12,33 +11,28 @@ interface Props {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  /** Lesser controls on either side. They move below it when text is large. */
+  /** A `Tool` on either side. All three stay in one row at any text size, to keep the panel low. */
   left?: ReactNode;
   right?: ReactNode;
 }
 
 export function Shutter({ label, onPress, disabled, left, right }: Props): ReactNode {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
-  const shutter = (
-    <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.ring}>
-      <View style={styles.disc}>
-        <Text variant="button" tone="onAccent" maxFontSizeMultiplier={1.2} numberOfLines={1}>
-          {label}
-        </Text>
-      </View>
-    </Tappable>
-  );
-  return hasLargeText ? (
-    <View style={styles.stack}>
-      {shutter}
-      {left}
-      {right}
-    </View>
-  ) : (
+  return (
     <View style={styles.row}>
       <View style={styles.side}>{left}</View>
-      {shutter}
+      <Tappable
+        aria-label={label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.ring}
+      >
+        <View style={styles.disc}>
+          <Text variant="button" tone="onAccent" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+            {label}
+          </Text>
+        </View>
+      </Tappable>
       <View style={styles.side}>{right}</View>
     </View>
   );
@@ -46,8 +40,7 @@ export function Shutter({ label, onPress, disabled, left, right }: Props): React
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
-  stack: { alignItems: 'center', gap: SPACE.tight },
-  side: { flex: 1, alignItems: 'center' },
+  side: { flex: 1 },
   ring: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

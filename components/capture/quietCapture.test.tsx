@@ -49,6 +49,8 @@ describe('sensor events and frames cause no render and no action', () => {
     const app = await openApp('/read');
     app.standIns.simulator.follow('walk-mark');
     await passUntilShown('Ball found');
+    // The shutter's guard against a double tap renders once, as it lifts.
+    await pass(0.4);
     expect(await countFor(1, app)).toEqual(QUIET);
   });
 

@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useServices } from '@/components/app/services';
 import { useUnits } from '@/components/app/useUnits';
 import { Shutter } from '@/components/camera/Shutter';
+import { Tool } from '@/components/camera/Tool';
 import { CaptureProblem } from '@/components/capture/CaptureProblem';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useAppSelector } from '@/store/hooks';
 import type { Survey } from '@/types/read';
 import { levelProblems } from './levelProblems';
@@ -48,15 +50,19 @@ export function LevelRead({ onSurvey, onUseWalk, onClose }: Props): ReactNode {
   }
 
   const shutter = { onPress: pressShutter, disabled: phone === 'awaited' };
-  const walkButton = <Button kind="quiet" label="Walk read" onPress={onUseWalk} />;
-  const restartButton = <Button kind="quiet" label="Restart" onPress={startOver} />;
+  const walkButton = <Tool icon="swap-horizontal-outline" label="Walk read" onPress={onUseWalk} />;
+  const restartButton = <Tool icon="refresh-outline" label="Restart" onPress={startOver} />;
   const controls = {
     calibrate: walkButton,
     ball: <Shutter label="Mark" {...shutter} left={walkButton} />,
     cup: <Shutter label="Hole" {...shutter} left={restartButton} />,
   };
   return (
-    <LevelSteps state={state} controls={controls[step]} onClose={onClose}>
+    <LevelSteps
+      state={state}
+      controls={<DoubleTapGuard step={step}>{controls[step]}</DoubleTapGuard>}
+      onClose={onClose}
+    >
       {step === 'ball' && (
         <Button kind="quiet" label="New case? Calibrate again" onPress={() => restart(null)} />
       )}

@@ -7,6 +7,7 @@ import { GlassButton } from '@/components/camera/GlassButton';
 import { Prompt } from '@/components/camera/Prompt';
 import { Shutter } from '@/components/camera/Shutter';
 import { StatusPill } from '@/components/camera/StatusPill';
+import { Tool } from '@/components/camera/Tool';
 import { MOTION_PROBLEMS } from '@/components/capture/motionProblems';
 import { Adjustments, type AdjustmentProps } from '@/components/result/Adjustments';
 import { ReadFigures } from '@/components/result/ReadFigures';
@@ -26,7 +27,7 @@ import { LineOnGreen } from './LineOnGreen';
 import { PreviewSurface } from './PreviewSurface';
 import { ringCentre, SightRing } from './SightRing';
 import { SIGHT_WORDS } from './sightWords';
-import { Tool, ToolRail } from './ToolRail';
+import { ToolRail } from './ToolRail';
 import { useSighting } from './useSighting';
 
 interface Props extends SolvedPutt, AdjustmentProps {
@@ -105,7 +106,7 @@ export function LiveResult({
     <Shutter
       label={stage === 'needsBall' ? 'Ball' : 'Cup'}
       onPress={() => tap(ringCentre(preview))}
-      left={<Button kind="quiet" label="Cancel" onPress={() => restart('searching')} />}
+      left={<Tool icon="close-outline" label="Cancel" onPress={() => restart('searching')} />}
     />
   );
 

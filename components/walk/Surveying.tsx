@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { Outcome } from '@/types/outcome';
 import type { Survey } from '@/types/read';
 import { runInSlices } from './runInSlices';
-import type { WalkProblem } from './walkWords';
+import type { WalkProblem } from './walkProblems';
 
 interface Props {
   walk: Walk;

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { PUTTS } from '@/dev/simulator/green';
 import { trueAnswer } from '@/dev/simulator/truth';
 import { pass, press, renderApp } from '@/dev/testing/renderApp';
@@ -75,6 +75,30 @@ test('the ring locks on the ball, with a haptic', async () => {
   await pass(0.3);
   expect(screen.getByText('Ball found')).toBeOnTheScreen();
   expect(device.haptics).toEqual(['tick']);
+});
+
+test('a warning on the way is felt as well as shown', async () => {
+  const { simulator, device, doStep } = await open();
+  await doStep('mark', 'Mark');
+  simulator.change({ camera: 'covered' });
+  await pass(0.6);
+  expect(screen.getByText('Too dark')).toBeOnTheScreen();
+  expect(device.haptics.at(-1)).toBe('failure');
+});
+
+test('a double tap on Mark does not press Hole', async () => {
+  const { doStep } = await open();
+  await doStep('mark', 'Mark');
+  fireEvent.press(screen.getByRole('button', { name: 'Hole' }));
+  expect(screen.getByTestId('step-walk-out')).toBeOnTheScreen();
+});
+
+test('a double tap on Restart does not switch to the level read', async () => {
+  const { store, doStep } = await open();
+  await doStep('mark', 'Mark');
+  await press('Restart');
+  fireEvent.press(screen.getByRole('button', { name: 'Level read' }));
+  expect(store.getState().settings.readMethod).toBe('walk');
 });
 
 test('the level read is one tap away, and is remembered', async () => {

@@ -9,7 +9,7 @@ import type { Survey } from '@/types/read';
 import { Surveying } from './Surveying';
 import { useWalk } from './useWalk';
 import { WalkSteps } from './WalkSteps';
-import { walkProblems, type WalkProblem } from './walkWords';
+import { walkProblems, type WalkProblem } from './walkProblems';
 
 /** A level read gets round these. */
 const CAMERA_TROUBLES: WalkProblem[] = ['dark', 'faint', 'lost', 'unreadable', 'cameraFailed'];

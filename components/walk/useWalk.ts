@@ -8,7 +8,8 @@ import type { Sighting } from '@/lib/survey/walk/track/sightTarget';
 import type { WalkFindings } from '@/lib/survey/walk/track/walkJob';
 import type { FrameReport } from '@/types/camera';
 import type { Size, Vector3 } from '@/types/geometry';
-import type { WalkProblem } from './walkWords';
+import type { HapticCue } from '@/types/services';
+import type { WalkProblem } from './walkProblems';
 
 /** What moves with every frame, and so is drawn without rendering the screen again. */
 export interface Viewfinder {
@@ -28,6 +29,13 @@ export interface LiveWalk {
   readNow: () => void;
 }
 
+/** A walking golfer watches the green, so a warning is felt while there is time to act on it. */
+function cueFor(before: WalkStatus, after: WalkStatus): HapticCue | null {
+  if (after.step !== before.step) return 'success';
+  if (after.warning && !before.warning && after.step !== 'mark') return 'failure';
+  return after.isLocked && !before.isLocked ? 'tick' : null;
+}
+
 /** Feeds the sensors, the camera's reports and the golfer's taps to one attempt at a walk. */
 export function useWalk(): LiveWalk {
   const playHaptic = useHaptics();
@@ -36,14 +44,15 @@ export function useWalk(): LiveWalk {
   const [failure, fail] = useState<WalkProblem | null>(null);
   const viewfinder = useSharedValue<Viewfinder>({ up: [0, 0, 1], lock: null });
 
+  /** Acts on the walk, and renders the screen again only if its status has changed. */
   function drive(act: () => void): void {
     const before = walk.status;
     act();
     const after = walk.status;
     if (shallowEqual(before, after)) return;
     setStatus(after);
-    if (after.step !== before.step) playHaptic('success');
-    else if (after.isLocked && !before.isLocked) playHaptic('tick');
+    const cue = cueFor(before, after);
+    if (cue) playHaptic(cue);
   }
 
   const motion = useMotion({

@@ -5,7 +5,7 @@ import { useServices } from '@/components/app/services';
 import { BottomPanel } from '@/components/camera/BottomPanel';
 import { Prompt } from '@/components/camera/Prompt';
 import { Shutter } from '@/components/camera/Shutter';
-import { Button } from '@/components/ui/Button';
+import { Tool } from '@/components/camera/Tool';
 import { PALETTES } from '@/components/ui/theme';
 import { copyFrames } from './copyFrames';
 import { Recorder } from './Recorder';
@@ -73,7 +73,7 @@ export function RecordScreen({ kind, stimpFt, shelf, onEnd }: Props): ReactNode 
           <Shutter
             label={cue.button}
             onPress={() => attempt(finishCue)}
-            left={<Button kind="quiet" label="Discard" onPress={abandon} />}
+            left={<Tool icon="trash-outline" label="Discard" onPress={abandon} />}
           />
         }
       >
