@@ -40,6 +40,6 @@ test('a journey through the whole app makes no network request', async ({ app, p
     await openTab('Settings');
     await app.getByRole('switch', { name: 'Crash reports' }).click();
     await tap(page, /^Export putts/, 'Delete all data', 'Delete everything');
-    await expect(app.getByText('Start over the ball')).toBeVisible();
+    await expect(app.getByText('Begin at the ball')).toBeVisible();
   });
 });

@@ -25,7 +25,7 @@ export function AccessGate({ feature, children }: Props): ReactNode {
 
   if (access === 'logOnly') return <LogOnlyNotice />;
   if (access === 'open' || hasReadBegun) return children;
-  if (feature === 'round') return <Paywall pitch="Score every putt against a tour putter." />;
+  if (feature === 'round') return <Paywall pitch="Score every putt against a tour player." />;
   if (feature === 'stats') return <Paywall pitch="See why you miss, and what to work on." />;
   return <Paywall pitch={`You’ve used your ${FREE_READS} free reads.`} onClose={router.back} />;
 }

@@ -70,7 +70,7 @@ test('Android’s back button steps back a panel', async () => {
   const { standIns } = await install();
   await press('Next');
   act(standIns.device.pressBack);
-  expect(heading('Start over the ball')).toBeOnTheScreen();
+  expect(heading('Begin at the ball')).toBeOnTheScreen();
 });
 
 test('the intro shows once', async () => {
@@ -83,5 +83,5 @@ test('the intro shows once', async () => {
 
 test('a link doesn’t get round the intro', async () => {
   await install({ url: '/read' });
-  expect(heading('Start over the ball')).toBeOnTheScreen();
+  expect(heading('Begin at the ball')).toBeOnTheScreen();
 });

@@ -12,14 +12,14 @@ import { BallPicture, HolePicture, PlumbPicture } from './pictures';
 const PANELS = [
   {
     name: 'Ball',
-    title: 'Start over the ball',
+    title: 'Begin at the ball',
     text: 'Hold your phone flat above the ball and tap Mark. From there it maps the slope of the green.',
     Picture: BallPicture,
   },
   {
     name: 'Hole',
-    title: 'Walk to the hole',
-    text: 'Walk beside your line and tap Hole at the cup. Your line, aim and pace appear over the green.',
+    title: 'Walk there and back',
+    text: 'Walk beside your line and tap Hole at the cup. Back at the ball, your line, aim and pace appear over the green.',
     Picture: HolePicture,
   },
   {

@@ -9,7 +9,7 @@ export function GuessFirstSwitch(): ReactNode {
   return (
     <LabelledSwitch
       label="Guess first"
-      hint="Set your aim before each new read."
+      hint="Set your aim before each new read"
       isOn={isOn}
       onChange={(guessFirst) => dispatch(settingsChanged({ guessFirst }))}
     />

@@ -77,7 +77,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
           />
           <FigureTile
             size="small"
-            label="Slope"
+            label="Incline"
             figure={hillWords(solution)}
             caption={riseWords(solution, units)}
           />
