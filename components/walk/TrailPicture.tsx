@@ -24,14 +24,14 @@ export function TrailPicture({ points, cup }: Props): ReactNode {
   const lay = (point: Point): Point => turnPoint(point, -Math.atan2(far.y, far.x));
   const laid = points.map(lay);
   const [leftM, rightM] = extent(laid.map(({ x }) => x));
-  const asideM = Math.max(...laid.map(({ y }) => Math.abs(y)));
+  const [bottomM, topM] = extent(laid.map(({ y }) => y));
   const zoom = Math.min(
     (WIDTH - 2 * MARGIN) / Math.max(LEAST_SPAN_M, rightM - leftM),
-    (HEIGHT / 2 - MARGIN) / asideM,
+    (HEIGHT - 2 * MARGIN) / (topM - bottomM),
   );
   const draw = ({ x, y }: Point): { cx: number; cy: number } => ({
     cx: MARGIN + (x - leftM) * zoom,
-    cy: HEIGHT / 2 - y * zoom,
+    cy: HEIGHT / 2 - (y - (bottomM + topM) / 2) * zoom,
   });
   const drawn = laid.map(draw);
 

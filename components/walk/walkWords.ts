@@ -16,8 +16,7 @@ export const STEP_WORDS: Record<WalkStep, StepWords> = {
   mark: {
     number: 1,
     title: 'Mark the ball',
-    detail:
-      'Hold the phone flat at waist height. Tap Mark with your ball or its marker in the ring.',
+    detail: 'Hold the phone flat at waist height. Tap Mark with the ball or marker in the ring.',
     brief: 'Ball in the ring',
     shutter: 'Mark',
     seeking: 'Finding the ball',
