@@ -23,7 +23,7 @@ async function follow({ standIns }, url) {
 
 const LINKS = [
   ['borrowline://read', 'Mark the ball'],
-  ['borrowline://speed', 'Stimp in use'],
+  ['borrowline://speed', 'Green speed (Stimp)'],
   ['borrowline://round', /Log only/],
 ];
 
@@ -114,7 +114,7 @@ describe('from a cold start', () => {
 
   test('a link opens its screen on Android, where the router is promised it', async () => {
     await launchBy(Promise.resolve('borrowline://speed'));
-    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    expect(screen.getByText('Green speed (Stimp)')).toBeOnTheScreen();
   });
 
   test('an unknown link lands on Home', async () => {
@@ -125,14 +125,14 @@ describe('from a cold start', () => {
   test('a link waits for the intro', async () => {
     await launchBy('borrowline://speed', { stored: { settings: { hasSeenIntro: false } } });
     await finishIntro();
-    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    expect(screen.getByText('Green speed (Stimp)')).toBeOnTheScreen();
   });
 
   test('a second link during the intro takes the first one’s place', async () => {
     const stored = { settings: { hasSeenIntro: false } };
     await follow(await launchBy('borrowline://read', { stored }), 'borrowline://speed');
     await finishIntro();
-    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    expect(screen.getByText('Green speed (Stimp)')).toBeOnTheScreen();
     act(() => router.back());
     expect(home()).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('from a cold start', () => {
     await launchBy(Promise.resolve('borrowline:///'), {
       prepare: ({ glance }) => (glance.launchAction = 'borrowline://speed'),
     });
-    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    expect(screen.getByText('Green speed (Stimp)')).toBeOnTheScreen();
     act(() => router.back());
     expect(home()).toBeOnTheScreen();
   });
@@ -182,7 +182,7 @@ describe('in the running app', () => {
 
   test('a link to the open screen leaves it as it is', async () => {
     const app = await renderApp({ url: '/speed' });
-    const label = screen.getByText('Stimp in use');
+    const label = screen.getByText('Green speed (Stimp)');
     await follow(app, 'borrowline://speed');
     expect(label).toBeOnTheScreen();
   });
@@ -191,7 +191,7 @@ describe('in the running app', () => {
     const app = await renderApp({ stored: { settings: { hasSeenIntro: false } } });
     await follow(app, 'borrowline://speed');
     await finishIntro();
-    expect(screen.getByText('Stimp in use')).toBeOnTheScreen();
+    expect(screen.getByText('Green speed (Stimp)')).toBeOnTheScreen();
   });
 
   test('a link closes a sheet that would cover it', async () => {

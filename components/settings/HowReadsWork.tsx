@@ -11,7 +11,7 @@ const SECTIONS = [
     notes: [
       {
         title: 'First, the slope',
-        text: 'As you walk beside your line, the camera follows the turf and the sensors find true level. Or lay the phone on the green, and it works as a spirit level.',
+        text: 'In a walk read, the camera follows the turf and the sensors find true level. The walk back cancels the phone’s own error. In a level read, the phone lies on the green as a spirit level.',
       },
       {
         title: 'Then, the putt',

@@ -35,7 +35,7 @@ test('a new speed reaches the active round and no finished one', async () => {
 test('a posted figure typed with a comma becomes the speed in use', async () => {
   await renderApp({ url: '/speed' });
   await savePosted(' 9,5 ');
-  expect(screen.getByLabelText('Stimp in use, 9.5 feet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Green speed (Stimp), 9.5 feet')).toBeOnTheScreen();
 });
 
 test('a posted figure out of range names the limit and saves nothing', async () => {

@@ -22,7 +22,7 @@ export function SpeedScreen(): ReactNode {
 
   const header = (
     <View style={styles.header}>
-      <StimpFigure label="Stimp in use" stimpFt={currentStimpFt} />
+      <StimpFigure label="Green speed (Stimp)" stimpFt={currentStimpFt} />
       <SectionTitle>Preset</SectionTitle>
       <KnownSpeed currentStimpFt={currentStimpFt} />
       <SectionTitle>Roll</SectionTitle>

@@ -52,7 +52,7 @@ export function Headline({ stats, baseline, children }: Props): ReactNode {
           caption={`a round, ${stats.puttCount} in all`}
         />
         <FigureTile
-          label="Three-putts"
+          label="3-putts"
           figure={stats.threePuttsPerRound.toFixed(1)}
           caption={`a round, ${stats.threePuttCount} in all`}
         />

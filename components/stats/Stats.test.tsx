@@ -52,7 +52,7 @@ describe('a small season', () => {
     expect(labelsLike(/a round,/)).toEqual([
       TOUR_HEADLINE,
       'Putts, 32.4, a round, 18 in all',
-      'Three-putts, 5.4, a round, 3 in all',
+      '3-putts, 5.4, a round, 3 in all',
     ]);
   });
 
