@@ -10,6 +10,17 @@ import { createStandIns } from './standIns';
 import { BrowserStorage, keepAcrossReloads } from './storage.browser';
 
 const WIDEST_PHONE = 430;
+const PANEL_WIDTH = 320;
+const SIDE_BY_SIDE_WIDTH = WIDEST_PHONE + SPACE.section + PANEL_WIDTH;
+
+/** A browser lays a modal over the whole window, where a sheet would straddle the panel. */
+const SHEETS_OVER_PHONE = `@media (min-width: ${SIDE_BY_SIDE_WIDTH}px) {
+  div[aria-modal] {
+    left: calc(50% - ${SIDE_BY_SIDE_WIDTH / 2}px);
+    width: ${WIDEST_PHONE}px;
+    box-shadow: 0 0 0 100vw ${PALETTES.dark.backdrop};
+  }
+}`;
 
 /** The app at a phone's width, with the dev panel beside it, or below it in a narrow window. */
 export function InBrowser(): ReactNode {
@@ -24,6 +35,7 @@ export function InBrowser(): ReactNode {
   const { width, height } = useWindowDimensions();
   return (
     <ScrollView style={styles.desk} contentContainerStyle={styles.layout}>
+      <style>{SHEETS_OVER_PHONE}</style>
       <View testID="phone" style={[styles.phone, { width: Math.min(width, WIDEST_PHONE), height }]}>
         <Root services={standIns} store={store} />
       </View>
@@ -43,5 +55,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.section,
   },
   phone: { overflow: 'hidden' },
-  panel: { width: 320 },
+  panel: { width: PANEL_WIDTH },
 });
