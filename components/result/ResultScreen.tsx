@@ -114,7 +114,7 @@ function MissingRead(): ReactNode {
     <Screen frame="header">
       {isFocused && (
         <Notice icon="help" title="This read is gone" message="It was deleted from this phone.">
-          <Button label="Go Home" onPress={() => router.dismissTo('/')} />
+          <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
         </Notice>
       )}
     </Screen>
