@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { camera } from './camera';
 
 jest.mock('react-native-vision-camera', () => ({ Camera: 'Camera', useFrameOutput: jest.fn() }));
@@ -25,4 +26,30 @@ test('a lasting interruption is a failure', () => {
 
 test('a spell in the background is no failure', () => {
   expect(errorsAfterInterruption('video-device-not-available-in-background', 3000)).toBe(0);
+});
+
+function biasesSet(props, device) {
+  const setExposureBias = jest.fn(async () => {});
+  const controller = { device: { supportsExposureBias: true, ...device }, setExposureBias };
+  render(<camera.View {...props} />, { createNodeMock: () => ({ controller }) });
+  fireEvent(screen.root, 'started');
+  return setExposureBias.mock.calls.flat();
+}
+
+test('an iPhone underexposes by one stop', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  expect(biasesSet({ isUnderexposed: true }, { minExposureBias: -8 })).toEqual([-1]);
+});
+
+test('an Android phone with three stops in sixths underexposes by six steps', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  expect(biasesSet({ isUnderexposed: true }, { minExposureBias: -18 })).toEqual([-6]);
+});
+
+test('any other view clears the bias', () => {
+  expect(biasesSet({}, {})).toEqual([0]);
+});
+
+test('a camera with no exposure bias is not asked for one', () => {
+  expect(biasesSet({ isUnderexposed: true }, { supportsExposureBias: false })).toEqual([]);
 });

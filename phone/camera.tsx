@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   getDefaultCameraDevice,
   useFrameOutput,
   VisionCamera,
+  type CameraDevice,
   type CameraRef,
   type Constraint,
   type FocusOptions,
@@ -41,11 +42,17 @@ async function requestAccess(): Promise<CameraAccess> {
   return VisionCamera.cameraPermissionStatus === 'authorized' ? 'granted' : 'denied';
 }
 
+/** iOS counts in stops. Android counts in steps whose size it hides, down to two to four stops. */
+function oneStopDown({ minExposureBias }: CameraDevice): number {
+  return Platform.OS === 'ios' ? -1 : Math.round(minExposureBias / 3);
+}
+
 function BackCamera<State, Findings>({
   job,
   onReport,
   frameSize: { width, height } = USUAL_FRAME_SIZE,
   isFocusLocked,
+  isUnderexposed,
   onError,
 }: CameraViewProps<State, Findings>): ReactNode {
   const cameraRef = useRef<CameraRef>(null);
@@ -73,6 +80,14 @@ function BackCamera<State, Findings>({
     controller.focusTo(centre, LOCKED_FOCUS).catch(console.warn);
     return () => void controller.resetFocus().catch(console.warn);
   }, [isFocusLocked, hasStarted]);
+
+  useEffect(() => {
+    const controller = cameraRef.current?.controller;
+    if (!hasStarted || !controller?.device.supportsExposureBias) return;
+    // Zero is set too, because an iPhone's camera keeps the last screen's bias.
+    const bias = isUnderexposed ? oneStopDown(controller.device) : 0;
+    controller.setExposureBias(bias).catch(console.warn);
+  }, [isUnderexposed, hasStarted]);
 
   const giveUp = useEffectEvent((reason: InterruptionReason) => onError(new Error(reason)));
   useEffect(() => {

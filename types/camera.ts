@@ -54,6 +54,8 @@ export interface CameraViewProps<State, Findings> {
   /** Landscape, and 1280 × 720 unless given. The camera delivers the nearest size that it has. */
   frameSize?: Size;
   isFocusLocked?: boolean;
+  /** About a stop darker than the camera would choose, so that a white ball in sun keeps its edge. */
+  isUnderexposed?: boolean;
   onError: (error: Error) => void;
 }
 

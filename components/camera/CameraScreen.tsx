@@ -22,6 +22,7 @@ export function CameraScreen<State, Findings>({
   onReport,
   frameSize,
   isFocusLocked,
+  isUnderexposed,
   overlay,
   fallback,
   onFailure,
@@ -60,6 +61,7 @@ export function CameraScreen<State, Findings>({
               onReport={onReport}
               frameSize={frameSize}
               isFocusLocked={isFocusLocked}
+              isUnderexposed={isUnderexposed}
               onError={fail}
             />
           )}

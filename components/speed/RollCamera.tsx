@@ -51,6 +51,7 @@ export function RollCamera({ way, onOutcome, onClose }: Props): ReactNode {
   return (
     <CameraScreen
       job={rollJob}
+      isUnderexposed
       onReport={takeReport}
       onFailure={restart}
       onClose={onClose}

@@ -64,6 +64,7 @@ export function RecordScreen({ kind, stimpFt, shelf, onEnd }: Props): ReactNode 
           frameSize={frameSize}
           job={cueIndex > 0 ? copyFrames : undefined}
           isFocusLocked={cueIndex > 0}
+          isUnderexposed={kind === 'roll'}
           onReport={(report) => attempt(() => recorder.takeFrame(report))}
           onError={abandon}
         />
