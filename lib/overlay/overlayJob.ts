@@ -45,9 +45,6 @@ const MOST_FOLLOWED = 3;
 /** How far from its expected place a disc is sought, in its own radii. */
 const STRAY_RADII = 3;
 
-/** Matching turf is most of a frame's work, and a drawing needs it less fine than a measurement does. */
-const SETTLED_STEP_PX = 0.2;
-
 export interface OverlayFindings {
   turf: TurfMatches;
   balls: Disc[];
@@ -94,7 +91,7 @@ function startOverlay(frame: FrameInfo, lengthM: number): OverlayState {
     aspect: USUAL_PHONE_HEIGHT_M / (lengthM + BALL_RANGE_M.usual),
   };
   return {
-    anchor: createTurfAnchor(SETTLED_STEP_PX),
+    anchor: createTurfAnchor(),
     balls: { kind: 'ball', size: ballSize, band: BALL_BAND, searchedPx: 0, discs: [] },
     cups: { kind: 'cup', size: cupSize, band: CUP_BAND, searchedPx: 0, discs: [] },
     frameCount: 0,

@@ -22,7 +22,7 @@ const MOST_SIZE_CHANGE = 1.4;
  * of the frame's width, and the radii are those of balls about 0.3, 2.4 and 5 m off.
  */
 const SWEEPS = [
-  { leastRadius: 1 / 160, mostRadius: 1 / 20, start: 0.3, strips: 2 },
+  { leastRadius: 1 / 160, mostRadius: 1 / 20, start: 0.3, strips: 3 },
   { leastRadius: 1 / 300, mostRadius: 1 / 150, start: 0, strips: 16 },
 ];
 

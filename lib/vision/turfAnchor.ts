@@ -12,7 +12,10 @@ import { createPatch, takePatch, type Patch } from './patch';
 const GRID_COLUMNS = 6;
 const GRID_ROWS = 4;
 const PATCH_SIZE_PX = 16;
-const LEAST_CORRELATION = 0.7;
+/** Faint turf in a noisy picture scores little more than this, and the wrong turf seldom as much. */
+const LEAST_CORRELATION = 0.55;
+/** A homography averages all the patches, so no one of them need be placed more finely than this. */
+const SETTLED_STEP_PX = 0.2;
 /** The searches that one frame can afford, for patches that are not where they were expected. */
 const MOST_SEARCHES = 14;
 /** Wide ones learn how the hand jerked, and narrow ones allow for it turning as well. */
@@ -39,8 +42,6 @@ export interface TurfAnchor {
   /** The most patches found in any frame. Those on sky or a blur never are. */
   mostFound: number;
   heldAtS: number;
-  /** See `refinePatch`. */
-  settledStepPx?: number;
 }
 
 export interface TurfMatches {
@@ -51,9 +52,9 @@ export interface TurfMatches {
 }
 
 /** An anchor that will take the first frame it is given. */
-export function createTurfAnchor(settledStepPx?: number): TurfAnchor {
+export function createTurfAnchor(): TurfAnchor {
   'worklet';
-  return { spots: [], mostFound: 0, heldAtS: -Infinity, settledStepPx };
+  return { spots: [], mostFound: 0, heldAtS: -Infinity };
 }
 
 function renew(anchor: TurfAnchor, frame: LumaFrame, velocityPxPerS: Point): void {
@@ -73,14 +74,9 @@ function renew(anchor: TurfAnchor, frame: LumaFrame, velocityPxPerS: Point): voi
   }
 }
 
-function matchNear(
-  patch: Patch,
-  frame: LumaFrame,
-  guess: Point,
-  settledStepPx?: number,
-): Point | null {
+function matchNear(patch: Patch, frame: LumaFrame, guess: Point): Point | null {
   'worklet';
-  const match = refinePatch(patch, frame, guess.x, guess.y, settledStepPx);
+  const match = refinePatch(patch, frame, guess.x, guess.y, SETTLED_STEP_PX);
   return match && match.correlation >= LEAST_CORRELATION ? { x: match.x, y: match.y } : null;
 }
 
@@ -118,7 +114,6 @@ function movedTo(spot: Spot, place: Point, elapsedS: number): Spot {
 /** Moves the spots on to this frame, and returns those that were found in it. */
 function followSpots(anchor: TurfAnchor, frame: LumaFrame): Spot[] {
   'worklet';
-  const { settledStepPx } = anchor;
   const elapsedS = frame.timeS - anchor.heldAtS;
   const found: Spot[] = [];
   const missed: Spot[] = [];
@@ -128,12 +123,12 @@ function followSpots(anchor: TurfAnchor, frame: LumaFrame): Spot[] {
     const { patch } = spot;
     const coasted = coast(spot, elapsedS);
     const guess = correct(coasted, outcomes);
-    let place = matchNear(patch, frame, guess, settledStepPx);
+    let place = matchNear(patch, frame, guess);
     if (!place && searchCount < MOST_SEARCHES) {
       const isWide = found.length < NEIGHBOURS && searchCount < MOST_WIDE_SEARCHES;
       const reachPx = isWide ? WIDE_REACH_PX : NARROW_REACH_PX;
       const likeliest = searchPatch(patch, frame, guess.x, guess.y, reachPx);
-      place = matchNear(patch, frame, likeliest, settledStepPx);
+      place = matchNear(patch, frame, likeliest);
       searchCount++;
     }
     if (place) {
