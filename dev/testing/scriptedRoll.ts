@@ -64,7 +64,11 @@ export function scriptRoll({
         frame: { ...FRAME, timeS, intrinsics: hasIntrinsics ? lens : null },
         findings: {
           turf: index === 0 ? { pairs: [], isNewAnchor: true } : { pairs, isNewAnchor: false },
-          balls: balls.map((ball) => ({ id: ball.id, ...project(ball, pitchRad) })),
+          balls: balls.map((ball) => ({
+            id: ball.id,
+            radiusDoubtPx: 0.05,
+            ...project(ball, pitchRad),
+          })),
           holedIds: [],
         },
       },

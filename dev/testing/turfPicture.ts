@@ -29,8 +29,20 @@ export function turfWith(...shapes) {
           sum += shape?.grey ?? 110 + GRAIN[y * SIZE + x];
         }
       }
-      pixels[y * bytesPerRow + x] = sum / SUBPIXELS.length ** 2;
+      pixels[y * bytesPerRow + x] = Math.min(255, sum / SUBPIXELS.length ** 2);
     }
   }
   return { pixels, width: SIZE, height: SIZE, bytesPerRow };
+}
+
+/** The same picture through a soft lens, with half as much exposure again. */
+export function inGlare(image) {
+  const { pixels, bytesPerRow } = image;
+  const glaring = new Uint8ClampedArray(pixels.length);
+  for (let at = bytesPerRow; at < pixels.length - bytesPerRow; at++) {
+    const around =
+      pixels[at - 1] + pixels[at + 1] + pixels[at - bytesPerRow] + pixels[at + bytesPerRow];
+    glaring[at] = (1.5 * (pixels[at] + around)) / 5;
+  }
+  return { ...image, pixels: new Uint8Array(glaring.buffer) };
 }

@@ -114,6 +114,16 @@ describe('before the roll', () => {
     expect(watch({ distanceM: 0.3 })).toMatchObject({ stage: 'ready', outcome: null });
   });
 
+  test('dropping the ball into place is no short roll', () => {
+    const ballsAt = (_, aheadM) => [{ id: 0, aheadM, upM: Math.max(0, 0.5 - 2 * aheadM) }];
+    expect(watch({ ballsAt, distanceM: 0.7 })).toMatchObject({ stage: 'ready', outcome: null });
+  });
+
+  test('a glint that hops to a farther tuft starts nothing', () => {
+    const ballsAt = (sinceS) => (sinceS < 0.3 ? [{ id: 0, aheadM: sinceS < 0 ? 0 : 0.8 }] : []);
+    expect(watch({ ballsAt })).toMatchObject({ stage: 'looking', outcome: null });
+  });
+
   test('someone else’s putt across the green starts nothing', () => {
     const ballsAt = (_, aheadM) => [{ id: 0, aheadM: aheadM + 3 }];
     expect(watch({ ballsAt })).toMatchObject({ stage: 'looking', outcome: null });

@@ -38,7 +38,7 @@ export class RollCapture {
   outcome: RollOutcome | null = null;
 
   private readonly paths = new BallPaths();
-  private readonly wait = new RollWait();
+  private wait = new RollWait();
   private rolling: Rolling | null = null;
 
   constructor(private readonly walkCamera?: WalkCamera) {}
@@ -86,7 +86,7 @@ export class RollCapture {
     const problem = this.findProblem(report, run, rolling);
     const wholeRun = untilRest(run);
     if (problem) this.outcome = { ok: false, problem };
-    else if (wholeRun) this.outcome = this.measure(wholeRun, report.frame, rolling);
+    else if (wholeRun) this.finish(wholeRun, report.frame, rolling);
   }
 
   private findProblem(
@@ -104,12 +104,19 @@ export class RollCapture {
   }
 
   /** The mean force is gravity as the phone's typical view had it, so the run is measured in that. */
-  private measure(run: Sighting[], frame: FrameInfo, rolling: Rolling): RollOutcome {
+  private finish(run: Sighting[], frame: FrameInfo, rolling: Rolling): void {
     const centre = { x: frame.width / 2, y: frame.height / 2 };
-    return measureRoll(this.paths.inTypicalView(run, centre, rolling.sinceS), {
+    this.outcome = measureRoll(this.paths.inTypicalView(run, centre, rolling.sinceS), {
       frame,
       up: rolling.forceSumMps2,
       walkCamera: this.walkCamera,
     });
+    if (!this.outcome) this.waitAgain();
+  }
+
+  private waitAgain(): void {
+    this.rolling = null;
+    this.wait = new RollWait();
+    this.paths.forgetBefore(Infinity);
   }
 }

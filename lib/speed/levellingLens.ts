@@ -2,7 +2,8 @@
  * The lens of a phone that reports none. A wrong focal length stretches the run along the camera's
  * axis, which points down at it, so the run seems to slope: too long by a share e, and its grade
  * falls by e sin p cos p for a pitch p. Greens are nearly level, so that measures the focal length.
- * A true slope misleads it, but the opposite way on the roll back.
+ * A true slope misleads it, but the opposite way on the roll back. The phone's own error of tilt
+ * misleads it the same way both times, so the expected lens keeps a say.
  */
 import { linearRegression } from 'simple-statistics';
 import { rotate } from '@/lib/maths/rotation';
@@ -17,8 +18,11 @@ import type { Sighting } from './sighting';
 /** How far out the focal length that this starts from may be, as a share of it. */
 const USUAL_LENS_DOUBT = 0.1;
 const WALKED_LENS_DOUBT = 0.02;
-/** The grade of a stretch that a golfer would pick as flat. */
-const GRADE_DOUBT = 0.01;
+/**
+ * The grade that a run may show through the right lens: 1% of its own, 1.4% from the accelerometer's
+ * offset and 1% from how the camera is mounted, in quadrature.
+ */
+const GRADE_DOUBT = 0.02;
 const STEPS = 3;
 
 export function levellingLens(

@@ -1,6 +1,7 @@
 import { planePutt } from '@/dev/simulator/green';
 import { Simulation } from '@/dev/simulator/Simulation';
 import { asSerialised } from '@/dev/testing/asSerialised';
+import { inGlare } from '@/dev/testing/turfPicture';
 import { RollCapture } from './RollCapture';
 import { rollJob } from './rollJob';
 
@@ -43,6 +44,11 @@ test('a yellow ball is measured among other balls, a shoe and a putter', () => {
 
 test('an orange ball is measured in shade', () => {
   expect(errorFt(film({ ballColour: 'orange', light: 'shade' }))).toBeLessThan(0.5);
+});
+
+test('a white ball is measured though it is blurred and burnt out', () => {
+  const job = { ...rollJob, step: (state, frame) => rollJob.step(state, inGlare(frame)) };
+  expect(errorFt(film({ rollDistanceM: 3 }, job))).toBeLessThan(0.3);
 });
 
 test('a ball rolled from the hand is measured by a propped Android phone', () => {

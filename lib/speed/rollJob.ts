@@ -11,16 +11,15 @@ import {
 import type { FrameJob, LumaImage } from '@/types/camera';
 import type { Point } from '@/types/geometry';
 import { createBallFollower, followBalls, type BallFollower } from './followBalls';
+import { sizeWithoutGlare, type BallSize } from './glare';
 
 /** A cup some way down the run is seen from about 17° above the ground. */
 const CUP_ASPECT = 0.3;
 const CUP_SIZE_TOLERANCE = 2;
 
-export interface SeenBall extends Point {
+export interface SeenBall extends Point, BallSize {
   /** The same for as long as the ball stays in sight. */
   id: number;
-  /** Measured sideways, which a ball that rolls away doesn't smear. */
-  radiusPx: number;
 }
 
 export interface RollFindings {
@@ -56,7 +55,12 @@ export const rollJob: FrameJob<{ anchor: TurfAnchor; follower: BallFollower }, R
     const { seen, lost } = followBalls(follower, frame);
     return {
       turf: matchTurf(anchor, frame),
-      balls: seen.map(({ id, disc }) => ({ id, x: disc.x, y: disc.y, radiusPx: disc.radiusYPx })),
+      balls: seen.map(({ id, disc }) => ({
+        id,
+        x: disc.x,
+        y: disc.y,
+        ...sizeWithoutGlare(frame, disc),
+      })),
       holedIds: lost.filter(({ disc }) => isAtCup(frame, disc)).map(({ id }) => id),
     };
   },

@@ -1,5 +1,5 @@
 /** Tells when a ball has been rolled, and from where. All paths are in the pixels of one view. */
-import { median } from 'simple-statistics';
+import { median, sum } from 'simple-statistics';
 import { BALL_RADIUS_M } from '@/lib/constants';
 import { distanceBetween } from '@/lib/maths/point';
 import { LONGEST_HIDDEN_S } from './followBalls';
@@ -14,6 +14,9 @@ const FARTHEST_START_M = 3.2;
 const SIGHTINGS_PER_RANGE = 3;
 /** How much longer the way round by a ball's first sighting may be, for that to lie on one line. */
 const MOST_DETOUR = 1.02;
+/** A rolling ball's last few steps make nearly a straight line, and no one of them is most of it. */
+const STEADY_STEPS = 5;
+const MOST_WANDER = 1.1;
 
 function rangeM(sightings: Sighting[], focalLengthPx: number): number {
   return (focalLengthPx * BALL_RADIUS_M) / median(sightings.map(({ radiusPx }) => radiusPx));
@@ -33,10 +36,18 @@ export function nearestBall(
     .find((ball) => timeS - ball.timeS < LONGEST_HIDDEN_S);
 }
 
+/** Bright tufts can pass for a ball, but they hop from one to the next where a ball rolls. */
+function isRolling(path: Sighting[]): boolean {
+  const recent = path.slice(-1 - STEADY_STEPS);
+  const stepsPx = recent.slice(1).map((next, index) => distanceBetween(recent[index], next));
+  const straightPx = distanceBetween(recent[0], latestOf(recent));
+  return sum(stepsPx) < MOST_WANDER * straightPx && Math.max(...stepsPx) < straightPx / 2;
+}
+
 /** Whether a ball's recent path starts near the phone and leads away from it. */
 export function hasSetOff(path: Sighting[], focalLengthPx: number): boolean {
   if (path.length < 2 * SIGHTINGS_PER_RANGE) return false;
-  if (radiiBetween(path[0], latestOf(path)) < SET_OFF_RADII) return false;
+  if (radiiBetween(path[0], latestOf(path)) < SET_OFF_RADII || !isRolling(path)) return false;
   const fromM = rangeM(path.slice(0, SIGHTINGS_PER_RANGE), focalLengthPx);
   const toM = rangeM(path.slice(-SIGHTINGS_PER_RANGE), focalLengthPx);
   return fromM < FARTHEST_START_M && toM - fromM > SET_OFF_M;

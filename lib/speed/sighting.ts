@@ -2,15 +2,15 @@
 import { distanceBetween } from '@/lib/maths/point';
 import { applyHomography, type Homography } from '@/lib/vision/homography';
 import type { Point } from '@/types/geometry';
+import type { BallSize } from './glare';
 
-export interface Sighting extends Point {
+export interface Sighting extends Point, BallSize {
   timeS: number;
-  radiusPx: number;
 }
 
 /** Its two sides are carried, so that its size changes as that of the turf under it does. */
 export function carrySighting(homography: Homography, sighting: Sighting): Sighting {
-  const { timeS, x, y, radiusPx } = sighting;
+  const { timeS, x, y, radiusPx, radiusDoubtPx } = sighting;
   const right = applyHomography(homography, { x, y: y - radiusPx });
   const left = applyHomography(homography, { x, y: y + radiusPx });
   return {
@@ -18,6 +18,7 @@ export function carrySighting(homography: Homography, sighting: Sighting): Sight
     x: (left.x + right.x) / 2,
     y: (left.y + right.y) / 2,
     radiusPx: distanceBetween(left, right) / 2,
+    radiusDoubtPx,
   };
 }
 
