@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '@/components/app/services';
+import { useIsForeground } from '@/components/app/useIsForeground';
 import { CameraShell } from '@/components/camera/CameraShell';
 import { Prompt } from '@/components/camera/Prompt';
 import { isPastReadLimit } from '@/components/read/readLimit';
@@ -55,28 +56,30 @@ export function Surveying({ walk, onSurvey, onProblem, onClose }: Props): ReactN
   const { now } = useServices();
   const known = useAppSelector(({ calibration }) => calibration.walk);
   const [work] = useState(() => surveyWalk(walk, known));
-  const [lastTapAt] = useState(now);
+  const isForeground = useIsForeground();
   const [percent, setPercent] = useState(0);
 
-  const showProgress = useEffectEvent((share: number) => {
-    if (isPastReadLimit(lastTapAt, now())) onProblem('tookTooLong');
+  const showProgress = useEffectEvent((share: number, startedAt: Date) => {
+    if (isPastReadLimit(startedAt, now())) onProblem('tookTooLong');
     else setPercent(Math.round(100 * share));
   });
-  const finish = useEffectEvent((outcome: Outcome<WalkSurvey, SurveyFault>) => {
+  const finish = useEffectEvent((outcome: Outcome<WalkSurvey, SurveyFault>, startedAt: Date) => {
     if (!outcome.ok) return onProblem(outcome.problem);
     const { survey, calibration } = outcome.value;
     if (calibration) dispatch(calibrationChanged({ walk: calibration }));
-    onSurvey(survey, lastTapAt);
+    onSurvey(survey, startedAt);
   });
-  useEffect(
-    () =>
-      runInSlices(
-        work,
-        (share) => showProgress(share),
-        (outcome) => finish(outcome),
-      ),
-    [work],
-  );
+
+  // A call or lock only pauses the work, and its time limit starts again on return.
+  useEffect(() => {
+    if (!isForeground) return;
+    const startedAt = now();
+    return runInSlices(
+      work,
+      (share) => showProgress(share, startedAt),
+      (outcome) => finish(outcome, startedAt),
+    );
+  }, [isForeground, now, work]);
 
   return <CameraShell onClose={onClose} stage={<Progress percent={percent} />} />;
 }

@@ -69,6 +69,19 @@ test('a measured phone can read at the cup', async () => {
   expect(Math.abs(store.getState().reads[0].aimOffsetCm - TRUE_AIM_CM)).toBeLessThan(2);
 });
 
+test('a call just after the last tap does not cost the walk', async () => {
+  const { store, device, doStep } = await open({ walk: FLAWLESS, sensorErrors: 'off' });
+  await doStep('mark', 'Mark');
+  await doStep('out', 'Hole');
+  await pass(0.4);
+  fireEvent.press(screen.getByRole('button', { name: 'Read now' }));
+  await act(async () => device.setForeground(false));
+  jest.setSystemTime(Date.now() + 60_000);
+  await act(async () => device.setForeground(true));
+  await pass(0.1);
+  expect(store.getState().reads).toHaveLength(1);
+});
+
 test('the ring locks on the ball, with a haptic', async () => {
   const { simulator, device } = await open();
   simulator.follow('walk-mark');
