@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import { Row } from './Row';
-import { RADIUS } from './theme';
+import { RADIUS, SPACE } from './theme';
 
 export interface Choice<Value> {
   value: Value;
@@ -37,4 +37,6 @@ export function Choices<Value>({ label, choices, value, onChange }: Props<Value>
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, borderRadius: RADIUS.row } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, paddingHorizontal: SPACE.tight, borderRadius: RADIUS.row },
+});
