@@ -21,7 +21,7 @@ const STATUSES = {
 } as const;
 
 const WAYS = {
-  out: { title: 'Roll it out', detail: 'Stand a pace behind. Send it 8–15 ft.' },
+  out: { title: 'Roll it out', detail: 'Send it 8–15 ft, from a pace behind.' },
   back: { title: 'Roll it back', detail: 'From the far end, on the same line.' },
 };
 

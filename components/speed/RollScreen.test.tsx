@@ -90,6 +90,22 @@ test('going back during the roll back returns to the first roll', async () => {
   expect(screen.getByLabelText('Stimp, 12 feet')).toBeOnTheScreen();
 });
 
+test('going back from an unsaved result asks first', async () => {
+  const { roll } = await openCamera();
+  await roll(atStimp(12));
+  act(() => router.back());
+  await press('Cancel');
+  expect(screen.getByLabelText('Stimp, 12 feet')).toBeOnTheScreen();
+});
+
+test('a discarded result leaves the speed as it was', async () => {
+  const { roll } = await openCamera();
+  await roll(atStimp(12));
+  await press('Close');
+  await press('Discard measurement');
+  expect(screen.getByLabelText('Green speed (Stimp), 10 feet')).toBeOnTheScreen();
+});
+
 test('closing every screen, as a link does, gets past the roll back', async () => {
   const { roll } = await openCamera();
   await roll(atStimp(12));

@@ -4,11 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useHaptics } from '@/components/app/useHaptics';
 import { useUnits } from '@/components/app/useUnits';
 import { CaptureProblem } from '@/components/capture/CaptureProblem';
+import { ConfirmSheet } from '@/components/ui/Sheet';
 import { cancelSlope, type RollOutcome, type RollProblem } from '@/lib/speed/roll';
 import { RollCamera } from './RollCamera';
 import { describeRollProblem } from './rollProblems';
 import { RollResult, type Rolls } from './RollResult';
 import { useSetSpeed } from './useSetSpeed';
+
+const leave = (): void => router.dismissTo('/speed');
 
 /** A roll out, its result, and a roll back if the golfer wants one. Nothing is kept until Save. */
 export function RollScreen(): ReactNode {
@@ -19,17 +22,24 @@ export function RollScreen(): ReactNode {
   const [rolls, setRolls] = useState<Rolls | null>(null);
   const [isRollingBack, setIsRollingBack] = useState(false);
   const [problem, setProblem] = useState<RollProblem | null>(null);
+  const [isAskingToLeave, setIsAskingToLeave] = useState(false);
 
   function showResult(): void {
     setProblem(null);
     setIsRollingBack(false);
   }
 
-  // Android's back button and iOS's swipe give up the roll back, and not the first roll with it.
-  // A link into the app closes every screen first, and must get through.
-  usePreventRemove(isRollingBack, ({ data: { action } }) => {
-    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
-    else showResult();
+  /** One step back: a roll back is given up without the first roll, and a result only when asked. */
+  function close(): void {
+    if (isRollingBack) showResult();
+    else if (rolls) setIsAskingToLeave(true);
+    else leave();
+  }
+
+  // Android's back button and iOS's swipe do as Close does. Saving, leaving and links get through.
+  usePreventRemove(rolls !== null, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') close();
+    else navigation.dispatch(action);
   });
 
   function takeOutcome(outcome: RollOutcome): void {
@@ -49,8 +59,6 @@ export function RollScreen(): ReactNode {
     router.dismissAll();
   }
 
-  const close = isRollingBack ? showResult : () => router.dismissTo('/speed');
-
   if (problem) {
     const text = describeRollProblem(problem, units);
     const message = isRollingBack ? `${text.message} Your first roll is kept.` : text.message;
@@ -66,12 +74,23 @@ export function RollScreen(): ReactNode {
     return <RollCamera way={rolls ? 'back' : 'out'} onOutcome={takeOutcome} onClose={close} />;
   }
   return (
-    <RollResult
-      rolls={rolls}
-      onSave={() => saveRolls(rolls)}
-      onRollBack={() => setIsRollingBack(true)}
-      onStartAgain={() => setRolls(null)}
-      onClose={close}
-    />
+    <>
+      <RollResult
+        rolls={rolls}
+        onSave={() => saveRolls(rolls)}
+        onRollBack={() => setIsRollingBack(true)}
+        onStartAgain={() => setRolls(null)}
+        onClose={close}
+      />
+      {isAskingToLeave && (
+        <ConfirmSheet
+          title="Leave without saving?"
+          message="Your green speed will stay as it was."
+          confirmLabel="Discard measurement"
+          onConfirm={leave}
+          onCancel={() => setIsAskingToLeave(false)}
+        />
+      )}
+    </>
   );
 }
