@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
 import { TextField } from '@/components/ui/TextField';
+import { SPACE } from '@/components/ui/theme';
 import { parseStimpFt } from '@/lib/speed/parseStimp';
 import {
   FASTEST_STIMP_FT,
@@ -52,16 +53,26 @@ export function KnownSpeed({ currentStimpFt }: { currentStimpFt: number }): Reac
         value={presetOf(currentStimpFt)}
         onChange={(preset) => saveKnown(PRESET_STIMP_FT[preset], preset)}
       />
-      <TextField
-        label="Or the posted figure"
-        placeholder={`${SLOWEST_STIMP_FT} to ${FASTEST_STIMP_FT} ft`}
-        keyboardType="decimal-pad"
-        value={typed}
-        error={error}
-        onChangeText={edit}
-        onSubmitEditing={saveTyped}
-      />
-      {typed !== '' && <Button label="Save" kind="outlined" onPress={saveTyped} />}
+      {/* Save is beside the field, because the keyboard would cover it below. */}
+      <View style={styles.posted}>
+        <View style={styles.field}>
+          <TextField
+            label="Or the posted figure"
+            placeholder={`${SLOWEST_STIMP_FT} to ${FASTEST_STIMP_FT} ft`}
+            keyboardType="decimal-pad"
+            value={typed}
+            error={error}
+            onChangeText={edit}
+            onSubmitEditing={saveTyped}
+          />
+        </View>
+        {typed !== '' && !error && <Button label="Save" kind="outlined" onPress={saveTyped} />}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  posted: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.small },
+  field: { flex: 1 },
+});
