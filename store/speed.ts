@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { roundStimpFt } from '@/lib/speed/stimp';
 import type { SpeedMeasurement } from '@/types/speed';
 import { rounds, speeds } from './collections';
@@ -16,11 +17,20 @@ export function speedChosen(stimpFt: number): AppThunk {
   };
 }
 
-/** Keeps a measurement, to the nearest half foot, and makes it the current speed. */
+/**
+ * Keeps a measurement, to the nearest half foot, and makes it the current speed. One preset within a
+ * minute of another is a change of mind, so it takes that one's place.
+ */
 export function speedSaved(speed: NewSpeed): AppThunk {
-  return (dispatch, _getState, { newId, now }) => {
+  return (dispatch, getState, { newId, now }) => {
     const stimpFt = roundStimpFt(speed.stimpFt);
-    dispatch(speeds.saved([{ ...speed, stimpFt, id: newId(), createdAt: now().toISOString() }]));
+    const last = getState().speeds.at(-1);
+    const isChangeOfMind =
+      speed.method === 'preset' &&
+      last?.method === 'preset' &&
+      differenceInMinutes(now(), last.createdAt) === 0;
+    const id = isChangeOfMind ? last.id : newId();
+    dispatch(speeds.saved([{ ...speed, stimpFt, id, createdAt: now().toISOString() }]));
     dispatch(speedChosen(stimpFt));
   };
 }

@@ -25,6 +25,14 @@ test('one tap on a preset stores a measurement', async () => {
   ]);
 });
 
+test('a change of mind between presets keeps only the last, beside earlier days’', async () => {
+  const speeds = [{ ...PAST_ROLL, method: 'preset' }];
+  const { store } = await renderApp({ url: '/speed', stored: { speeds } });
+  await press('Tour, 13 ft', 'radio');
+  await press('Fast, 12 ft', 'radio');
+  expect(store.getState().speeds.map(({ stimpFt }) => stimpFt)).toEqual([11.5, 12]);
+});
+
 test('a new speed reaches the active round and no finished one', async () => {
   const rounds = [newCard({ id: 'old', status: 'finished' }).round, newCard().round];
   const { store } = await renderApp({ url: '/speed', stored: { rounds } });
