@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship syntax Jest can't run as it is. */
 const NEEDS_BABEL = [
   '(jest-)?react-native',
@@ -24,6 +26,8 @@ const shared = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle. Past four, workers cost more memory than they save time.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...shared,
