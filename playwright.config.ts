@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { chromiumPath } from './dev/chromiumPath';
 
 const port = process.env.PREVIEW_PORT ?? '8123';
 const url = `http://localhost:${port}`;
@@ -16,7 +16,7 @@ export default defineConfig({
     baseURL: url,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   webServer: {
     command: `npm run dev -- --port ${port}`,

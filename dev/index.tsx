@@ -4,9 +4,11 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 import { InBrowser } from './InBrowser';
 
-// Loaded on demand, because importing the phone's native modules throws in a browser.
-const OnPhone = lazy(() => import('./OnPhone'));
+// The phone's part is loaded on demand, because importing its native modules throws in a browser.
+const Entry = Platform.OS === 'web' ? InBrowser : lazy(() => import('./OnPhone'));
 
 registerRootComponent(() => (
-  <Suspense>{Platform.OS === 'web' ? <InBrowser /> : <OnPhone />}</Suspense>
+  <Suspense>
+    <Entry />
+  </Suspense>
 ));
