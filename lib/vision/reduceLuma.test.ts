@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createReducedLuma, reduceLuma, toFramePx } from './reduceLuma';
+import { createReducedLuma, reduceAround, toFramePx } from './reduceLuma';
 
 /** Brightness is the column, modulo 250. Padding is white, so that reading it would show. */
 function ramp(width: number, height: number, bytesPerRow = width) {
@@ -9,9 +9,9 @@ function ramp(width: number, height: number, bytesPerRow = width) {
   return { pixels, width, height, bytesPerRow };
 }
 
-function reduce(frame: ReturnType<typeof ramp>) {
-  const reduced = createReducedLuma(frame);
-  reduceLuma(frame, reduced);
+function reduce(frame: ReturnType<typeof ramp>, centre = { x: 0, y: 0 }, reachPx = 40) {
+  const reduced = { ...createReducedLuma(frame), frame };
+  reduceAround(reduced, centre, reachPx);
   return reduced;
 }
 
@@ -39,8 +39,15 @@ test.each([
 });
 
 test('padding at the end of each row changes nothing', () => {
-  const padded = reduce(ramp(640, 480, 704));
-  expect(Buffer.compare(padded.pixels, reduce(ramp(640, 480)).pixels)).toBe(0);
+  const corner = { x: 319, y: 239 };
+  const padded = reduce(ramp(640, 480, 704), corner);
+  expect(Buffer.compare(padded.pixels, reduce(ramp(640, 480), corner).pixels)).toBe(0);
+});
+
+test.each([640, 641])('every pixel within reach is filled, at %i bytes a row', (bytesPerRow) => {
+  const { pixels } = reduce(ramp(640, 480, bytesPerRow), { x: 21, y: 10 }, 2);
+  const columns19To23 = (row) => [...pixels.slice(320 * row + 19, 320 * row + 24)];
+  expect([8, 12].map(columns19To23)).toEqual(Array(2).fill([39, 41, 43, 45, 47]));
 });
 
 test.each([640, 641])('halving gives the mean of each block, at %i bytes a row', (bytesPerRow) => {

@@ -6,12 +6,18 @@ import type { Shade } from '@/lib/vision/findEdges';
 import type { Disc } from '@/lib/vision/measureDisc';
 import type { LumaFrame } from '@/types/camera';
 import type { Point, Size } from '@/types/geometry';
+import { movePoint, type PictureMove } from './pictureMove';
 
 export type Target = 'ball' | 'cup';
 
 /** In pixels of the frame. */
 export interface Sighting extends Point {
   radiusPx: number;
+}
+
+export interface Sightings extends Record<Target, Sighting | null> {
+  /** Which one to look for in the next frame. */
+  next: Target;
 }
 
 interface Look {
@@ -48,7 +54,7 @@ function isRound({ roundness, radiusXPx, radiusYPx }: Disc): boolean {
   return roundness >= LEAST_ROUNDNESS && Math.abs(radiusXPx / radiusYPx - 1) <= MOST_STRETCH;
 }
 
-export function sightTarget(frame: LumaFrame, target: Target): Sighting | null {
+function sightTarget(frame: LumaFrame, target: Target): Sighting | null {
   'worklet';
   const focalLengthPx = lensOf(frame).fx;
   for (const { shade, leastRadiusM, mostRadiusM } of LOOKS[target]) {
@@ -62,4 +68,18 @@ export function sightTarget(frame: LumaFrame, target: Target): Sighting | null {
     if (disc) return { x: disc.x, y: disc.y, radiusPx: disc.radiusYPx };
   }
   return null;
+}
+
+/** Looking is costly, so the two take turns. Between looks, a sighting moves with the picture. */
+export function updateSightings(
+  { ball, cup, next }: Sightings,
+  frame: LumaFrame,
+  move: PictureMove | null,
+): Sightings {
+  'worklet';
+  const carry = (last: Sighting | null): Sighting | null =>
+    last && move && { ...last, ...movePoint(last, move, frame) };
+  return next === 'ball'
+    ? { ball: sightTarget(frame, 'ball'), cup: carry(cup), next: 'cup' }
+    : { ball: carry(ball), cup: sightTarget(frame, 'cup'), next: 'ball' };
 }

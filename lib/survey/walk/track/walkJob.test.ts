@@ -52,13 +52,15 @@ test.each([
   expect(median(slipsPx)).toBeLessThan(last.lens.width / 1000);
 });
 
-test('the ball is sighted where it lies', () => {
-  const [{ ball, lens }] = track(film(0));
-  expect(distanceBetween(ball, lens.project([0, 0, 0.021]))).toBeLessThan(1);
+test('the ball is sighted where it lies, in every frame', () => {
+  const missesPx = track(film(0.4)).map(({ ball, lens }) =>
+    distanceBetween(ball, lens.project([0, 0, 0.021])),
+  );
+  expect(Math.max(...missesPx)).toBeLessThan(1);
 });
 
 test.each([false, true])('the cup is sighted where it lies (liner: %s)', (hasCupLiner) => {
-  const [{ cup, lens }] = track(film(AT_CUP_S, { hasCupLiner }));
+  const { cup, lens } = track(film(AT_CUP_S, { hasCupLiner })).at(-1);
   expect(distanceBetween(cup, lens.project([0, 3, 0]))).toBeLessThan(1);
 });
 

@@ -1,19 +1,14 @@
 /** The walk's work on each frame. It runs on the camera's thread, and no pixel leaves it. */
-import {
-  createReducedLuma,
-  reduceLuma,
-  toFramePx,
-  type ReducedLuma,
-} from '@/lib/vision/reduceLuma';
+import { createReducedLuma, toFramePx, type ReducedLuma } from '@/lib/vision/reduceLuma';
 import type { FrameInfo, FrameJob, LumaFrame } from '@/types/camera';
 import type { Point } from '@/types/geometry';
 import { followPatches } from './followPatches';
 import { noMove, scaleMove, type PictureMove } from './pictureMove';
 import { createPatchPool, seedPatches, type PatchPool } from './seedPatches';
-import { sightTarget, type Sighting } from './sightTarget';
+import { updateSightings, type Sighting, type Sightings } from './sightTarget';
 
-/** A prime, so that the pixels that are sampled don't line up in columns. */
-const BRIGHTNESS_STRIDE_PX = 251;
+/** Brightness is sampled on a grid with this many rows and columns. */
+const BRIGHTNESS_GRID = 12;
 /** The golfer may have stopped while the turf was lost, so each lost frame expects less movement. */
 const LOST_MOVE_SHARE = 0.7;
 /** In grey levels. Below these, what is followed may be the sensor's own grain, which stands still. */
@@ -44,18 +39,24 @@ interface Tracker {
   pool: PatchPool;
   lastTimeS: number;
   movePerS: PictureMove;
+  sightings: Sightings;
 }
 
-function brightnessOf({ pixels }: ReducedLuma): number {
+function brightnessOf({ pixels, width, height, bytesPerRow }: LumaFrame): number {
   'worklet';
   let sum = 0;
-  for (let index = 0; index < pixels.length; index += BRIGHTNESS_STRIDE_PX) sum += pixels[index];
-  return sum / Math.ceil(pixels.length / BRIGHTNESS_STRIDE_PX);
+  for (let row = 0.5; row < BRIGHTNESS_GRID; row++) {
+    const rowStart = Math.floor((row * height) / BRIGHTNESS_GRID) * bytesPerRow;
+    for (let column = 0.5; column < BRIGHTNESS_GRID; column++) {
+      sum += pixels[rowStart + Math.floor((column * width) / BRIGHTNESS_GRID)];
+    }
+  }
+  return sum / BRIGHTNESS_GRID ** 2;
 }
 
-function blindnessOf(image: ReducedLuma, contrast: number): Blindness | null {
+function blindnessOf(frame: LumaFrame, contrast: number): Blindness | null {
   'worklet';
-  if (brightnessOf(image) < LEAST_BRIGHTNESS) return 'dark';
+  if (brightnessOf(frame) < LEAST_BRIGHTNESS) return 'dark';
   return contrast < LEAST_CONTRAST ? 'faint' : null;
 }
 
@@ -66,38 +67,37 @@ function startTracker(firstFrame: FrameInfo): Tracker {
     pool: createPatchPool(),
     lastTimeS: firstFrame.timeS,
     movePerS: noMove(),
+    sightings: { ball: null, cup: null, next: 'ball' },
   };
 }
 
 function trackFrame(tracker: Tracker, frame: LumaFrame): WalkFindings {
   'worklet';
-  const { image, pool } = tracker;
+  const { pool } = tracker;
+  const image = { ...tracker.image, frame };
   const elapsedS = frame.timeS - tracker.lastTimeS;
   tracker.lastTimeS = frame.timeS;
-  reduceLuma(frame, image);
 
   const found = followPatches(pool.followed, image, scaleMove(tracker.movePerS, elapsedS));
   if (!found) tracker.movePerS = scaleMove(tracker.movePerS, LOST_MOVE_SHARE);
   else if (elapsedS > 0) tracker.movePerS = scaleMove(found.move, 1 / elapsedS);
   pool.followed = found ? found.kept : [];
-  const blindness = blindnessOf(image, seedPatches(pool, image));
+  const blindness = blindnessOf(frame, seedPatches(pool, image));
   if (blindness) pool.followed = [];
 
-  return {
-    tracks: pool.followed.map(({ id, x, y }) => ({
-      id,
-      x: toFramePx(x, image),
-      y: toFramePx(y, image),
-    })),
-    move: found && {
-      ...found.move,
-      shiftX: found.move.shiftX * image.factor,
-      shiftY: found.move.shiftY * image.factor,
-    },
-    ball: sightTarget(frame, 'ball'),
-    cup: sightTarget(frame, 'cup'),
-    blindness,
+  const tracks = pool.followed.map(({ id, x, y }) => ({
+    id,
+    x: toFramePx(x, image),
+    y: toFramePx(y, image),
+  }));
+  const move = found && {
+    ...found.move,
+    shiftX: found.move.shiftX * image.factor,
+    shiftY: found.move.shiftY * image.factor,
   };
+  tracker.sightings = updateSightings(tracker.sightings, frame, move);
+  const { ball, cup } = tracker.sightings;
+  return { tracks, move, ball, cup, blindness };
 }
 
 export const walkJob: FrameJob<Tracker, WalkFindings> = { start: startTracker, step: trackFrame };
