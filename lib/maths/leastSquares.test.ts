@@ -31,3 +31,9 @@ test('lines with their own heights share one slope', () => {
   }
   expect(shared.solve()).toEqual([expect.closeTo(2, 9)]);
 });
+
+test('the mean of four readings has half the spread of one', () => {
+  const fit = new LeastSquares(1);
+  for (const reading of [1, 2, 3, 4]) fit.addEquation([1], reading, 1 / 0.3 ** 2);
+  expect(fit.spreadOf(0)).toBeCloseTo(0.15, 9);
+});

@@ -56,12 +56,22 @@ export class LeastSquares {
 
   /** Null where the equations don't fix every unknown. */
   solve(): number[] | null {
+    return this.solveFor(this.moments);
+  }
+
+  /** An unknown's standard deviation, where each weight was one over its equation's variance. */
+  spreadOf(unknown: number): number {
+    const covariances = this.solveFor(this.moments.map((_, row) => (row === unknown ? 1 : 0)));
+    return covariances ? Math.sqrt(covariances[unknown]) : Infinity;
+  }
+
+  private solveFor(moments: number[]): number[] | null {
     const symmetric = this.products.map((rowProducts, row) =>
       rowProducts.map((product, column) => (column > row ? this.products[column][row] : product)),
     );
     const decomposition = new LuDecomposition(symmetric);
     if (decomposition.isSingular()) return null;
-    const unknowns = decomposition.solve(Matrix.columnVector(this.moments)).to1DArray();
+    const unknowns = decomposition.solve(Matrix.columnVector(moments)).to1DArray();
     return unknowns.every(Number.isFinite) ? unknowns : null;
   }
 }

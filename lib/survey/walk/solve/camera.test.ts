@@ -17,14 +17,15 @@ const PLAIN = {
   clockOffsetS: 0,
 };
 const CENTRE = { x: 320, y: 240 };
+const STILL = { timeS: 0, travelPerS: [0, 0, 0], travelPerS2: [0, 0, 0], grade: { x: 0, y: 0 } };
+const FIRST_ROW = { x: 320, y: 0 };
 
 /** The phone has just raised its top edge by `pitchRad`. */
-function rayOf(pixel, { pitchRad = 0, travelPerS = [0, 0, 0], ...camera } = {}) {
-  const reckoning = () => ({
-    attitude: rotationBy([pitchRad, 0, 0]),
-    recentTurnRad: [pitchRad, 0, 0],
-  });
-  return levelRays([pixel], { timeS: 0, travelPerS }, FRAME, { ...PLAIN, ...camera }, reckoning)[0];
+function rayOf(pixel, { pitchRad = 0, stabiliserShare = 0, ...exposure } = {}) {
+  const facing = { attitude: rotationBy([pitchRad, 0, 0]), recentTurnRad: [pitchRad, 0, 0] };
+  const reckoning = { facingAt: () => facing };
+  const camera = { ...PLAIN, stabiliserShare };
+  return levelRays([pixel], { ...STILL, ...exposure }, FRAME, camera, reckoning)[0];
 }
 
 test('under a flat phone, the first row looks right and the first column ahead', () => {
@@ -39,7 +40,17 @@ test('raising the top edge looks ahead', () => {
 });
 
 test('the first row was exposed from further back along the walk', () => {
-  expect(rayOf({ x: 320, y: 0 }, { travelPerS: [0, 1, 0] }).y).toBeCloseTo(-0.01, 6);
+  expect(rayOf(FIRST_ROW, { travelPerS: [0, 1, 0] }).y).toBeCloseTo(-0.01, 6);
+});
+
+test('that travel shifts turf 10% further where it is 10% nearer', () => {
+  const exposure = { travelPerS: [0, 1, 0], grade: { x: 0.2, y: 0 } };
+  expect(rayOf(FIRST_ROW, exposure).y).toBeCloseTo(-0.011, 6);
+});
+
+test('a phone that is speeding up had less far to come from the first row', () => {
+  const exposure = { travelPerS: [0, 1, 0], travelPerS2: [0, 2, 0] };
+  expect(rayOf(FIRST_ROW, exposure).y).toBeCloseTo(-0.0099, 6);
 });
 
 test('a stabiliser cancels a small tilt', () => {

@@ -4,17 +4,20 @@
  *
  * - The lens has a focal length, and bends a ray r focal lengths off centre by 1 + distortion × r².
  * - Rows are exposed one after another over `readoutS`, while the phone turns and travels.
+ *   Travel shifts near turf more than far: without that, a climb reads as a side slope. It includes
+ *   the phone's acceleration: without that, each start and stop reads as a ridge.
  * - A stabiliser slides the picture against `stabiliserShare` of the recent tilt.
  * - The camera sits slightly tilted from the sensors, about the phone's x and y.
  */
 import { RAD_PER_DEG } from '@/lib/constants';
 import { compose, rotate, rotationBy } from '@/lib/maths/rotation';
 import { clamp, interpolate } from '@/lib/maths/scalar';
+import { addScaled } from '@/lib/maths/vector';
 import { lensOf, pixelToRay } from '@/lib/vision/lens';
 import type { WalkCalibration, WalkCamera } from '@/types/calibration';
 import type { FrameInfo } from '@/types/camera';
 import type { Point, Vector3 } from '@/types/geometry';
-import type { Reckoning } from './reckon';
+import type { Facing, Reckoning } from './reckon';
 
 /** Misfits are counted in the tracker's pixels, of which a frame is about this many wide. */
 const TRACKER_WIDTH_PX = 320;
@@ -45,8 +48,11 @@ export interface LevelRay extends Point {
 export interface Exposure {
   /** On the camera's clock. */
   timeS: number;
-  /** The lens's velocity over its height above the turf. */
+  /** The lens's velocity and acceleration, each over its height above the turf. */
   travelPerS: Vector3;
+  travelPerS2: Vector3;
+  /** Of the turf in view, in the world's axes. */
+  grade: Point;
 }
 
 /** The world's direction for the picture's centre, and its change for a unit of the phone's x and y. */
@@ -62,15 +68,22 @@ export function guessCamera(frame: FrameInfo, known: WalkCalibration | null): Wa
   return frame.intrinsics ? { ...known.camera, focalLengthInWidths } : known.camera;
 }
 
+/** How far a stabiliser that cancelled all of the recent tilt would slide each ray, in the phone's axes. */
+export function fullSlide({ recentTurnRad }: Facing): Vector3 {
+  return [
+    clamp(recentTurnRad[1], -STABILISER_REACH_RAD, STABILISER_REACH_RAD),
+    clamp(-recentTurnRad[0], -STABILISER_REACH_RAD, STABILISER_REACH_RAD),
+    0,
+  ];
+}
+
 function rowViewAt(timeS: number, camera: Camera, reckoning: Reckoning): RowView {
-  const { attitude, recentTurnRad } = reckoning(timeS + camera.clockOffsetS);
-  const facing = compose(attitude, rotationBy([camera.tiltXRad, camera.tiltYRad, 0]));
-  const slideFor = (turnRad: number): number =>
-    camera.stabiliserShare * clamp(turnRad, -STABILISER_REACH_RAD, STABILISER_REACH_RAD);
+  const facing = reckoning.facingAt(timeS + camera.clockOffsetS);
+  const toWorld = compose(facing.attitude, rotationBy([camera.tiltXRad, camera.tiltYRad, 0]));
   return {
-    centre: rotate(facing, [slideFor(recentTurnRad[1]), -slideFor(recentTurnRad[0]), -1]),
-    perX: rotate(facing, [1, 0, 0]),
-    perY: rotate(facing, [0, 1, 0]),
+    centre: rotate(toWorld, addScaled([0, 0, -1], fullSlide(facing), camera.stabiliserShare)),
+    perX: rotate(toWorld, [1, 0, 0]),
+    perY: rotate(toWorld, [0, 1, 0]),
   };
 }
 
@@ -84,7 +97,7 @@ function levelIn({ centre, perX, perY }: RowView, x: number, y: number): Point {
 
 export function levelRays(
   pixels: Point[],
-  { timeS, travelPerS }: Exposure,
+  { timeS, travelPerS, travelPerS2, grade }: Exposure,
   frame: FrameInfo,
   camera: Camera,
   reckoning: Reckoning,
@@ -107,10 +120,15 @@ export function levelRays(
     const edgeShare = 2 * Math.abs(rowShare);
 
     const sinceMiddleS = rowShare * camera.readoutS;
-    const risen = 1 + travelPerS[2] * sinceMiddleS;
+    const nearness = 1 + grade.x * atMiddle.x + grade.y * atMiddle.y;
+    const byVelocity = nearness * sinceMiddleS;
+    const byAcceleration = (byVelocity * sinceMiddleS) / 2;
+    const movedX = travelPerS[0] * byVelocity + travelPerS2[0] * byAcceleration;
+    const movedY = travelPerS[1] * byVelocity + travelPerS2[1] * byAcceleration;
+    const risen = 1 + travelPerS[2] * byVelocity + travelPerS2[2] * byAcceleration;
     return {
-      x: interpolate(atMiddle.x, atEdge.x, edgeShare) * risen + travelPerS[0] * sinceMiddleS,
-      y: interpolate(atMiddle.y, atEdge.y, edgeShare) * risen + travelPerS[1] * sinceMiddleS,
+      x: interpolate(atMiddle.x, atEdge.x, edgeShare) * risen + movedX,
+      y: interpolate(atMiddle.y, atEdge.y, edgeShare) * risen + movedY,
       scalePx: (camera.focalLengthInWidths * TRACKER_WIDTH_PX) / (bend * bend),
     };
   });

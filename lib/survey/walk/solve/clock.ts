@@ -23,7 +23,7 @@ function turnBetween(from: Rotation, to: Rotation): number {
 }
 
 function mismatchAt(offsetS: number, keyFrames: KeyFrame[], reckoning: Reckoning): number {
-  const attitudes = keyFrames.map(({ timeS }) => reckoning(timeS + offsetS).attitude);
+  const attitudes = keyFrames.map(({ timeS }) => reckoning.facingAt(timeS + offsetS).attitude);
   return keyFrames.reduce((sum, { turnRad }, index) => {
     if (index === 0 || turnRad === null) return sum;
     return sum + Math.abs(turnRad - turnBetween(attitudes[index - 1], attitudes[index]));

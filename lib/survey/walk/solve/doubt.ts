@@ -1,7 +1,9 @@
 /** How far a walk's survey may be out. Every figure is a standard deviation, and they add in quadrature. */
 import { mean, median, sum } from 'simple-statistics';
-import { magnitude } from '@/lib/maths/vector';
+import { RAD_PER_DEG } from '@/lib/constants';
+import { magnitude, meanVector, normalise } from '@/lib/maths/vector';
 import type { SurveyDoubt } from '@/types/read';
+import type { Walk } from '../walk';
 import type { Way } from './ends';
 import { followedStrides, rayPairsOf, strideDurationS, type WalkModel } from './model';
 import type { Station } from './stations';
@@ -26,6 +28,10 @@ const UNSEEN_PCT_PER_M = 0.6;
 /** The line is well inside the picture when the middle of the seen turf is within this of it. */
 const SEEN_ASIDE_M = 0.25;
 
+/** Turning a phone that is further than this from flat drives its stabiliser in ways that no fit follows. */
+const NEARLY_FLAT_DEG = 10;
+const TILTED_PCT_PER_DEG = 0.03;
+
 const LOST_PCT_PER_S = 0.12;
 const LOST_M_PER_S = 0.04;
 /** How well a golfer centres the ring on something that it does not lock on. */
@@ -38,6 +44,11 @@ function trackMisfitPx(model: WalkModel): number {
     .slice(0, SAMPLED_STRIDES)
     .flatMap(({ stride, index }) => pairsAt(index).map((pair) => spotOf(pair, stride)));
   return median(spots.map(({ misfitX, misfitY }) => Math.hypot(misfitX, misfitY)));
+}
+
+function meanTiltDeg({ samples }: Walk): number {
+  const up = normalise(meanVector(samples.map(({ forceMps2 }) => forceMps2)));
+  return Math.acos(up[2]) / RAD_PER_DEG;
 }
 
 /** 0 where the phone saw all the turf from two opposite headings, and 1 where from one only. */
@@ -53,9 +64,10 @@ export function doubtOf(
   lengthM: number,
   isKnown: boolean,
 ): SurveyDoubt {
+  const { grade, sizeShare, looseSizeShare } = model.misfit;
   const fitPct = Math.max(
     LEAST_GRADE_PCT,
-    100 * HIDDEN_MISFIT * model.misfit.grade,
+    100 * HIDDEN_MISFIT * grade,
     trackMisfitPx(model) / MISFIT_PX_PER_PCT,
   );
   const unseenM = mean(stations.map(({ x }) => Math.max(0, Math.abs(x) - SEEN_ASIDE_M)));
@@ -67,10 +79,11 @@ export function doubtOf(
       fitPct,
       uncancelledShare(stations) * (isKnown ? KNOWN_PHONE_PCT : NEW_PHONE_PCT),
       unseenM * UNSEEN_PCT_PER_M,
+      Math.max(0, meanTiltDeg(model.walk) - NEARLY_FLAT_DEG) * TILTED_PCT_PER_DEG,
       lostS * LOST_PCT_PER_S,
     ),
     lengthM: Math.hypot(
-      lengthM * Math.max(LEAST_LENGTH_SHARE, HIDDEN_MISFIT * model.misfit.sizeShare),
+      lengthM * Math.max(LEAST_LENGTH_SHARE, HIDDEN_MISFIT * sizeShare, looseSizeShare),
       lostS * LOST_M_PER_S,
       ball.isSeen ? 0 : UNSEEN_END_M,
       cup.isSeen ? 0 : UNSEEN_END_M,

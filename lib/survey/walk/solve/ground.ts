@@ -11,6 +11,7 @@ import type { Point } from '@/types/geometry';
 import { lengthOf, type Way } from './ends';
 import { keyPoses, rayPairsOf, type WalkModel } from './model';
 import { spotOf, TOLERANCE_PX, trustOf } from './stride';
+import type { Work } from './work';
 
 /** In camera heights. A shorter sweep shows noise, not depth. */
 const LEAST_SWEEP = 0.03;
@@ -22,8 +23,8 @@ export interface GroundPoint extends Point {
   phoneRight: Point;
 }
 
-/** The way is stretched to `lengthM`, so that both ways' cups coincide. */
-export function groundPointsOf(model: WalkModel, way: Way, lengthM: number): GroundPoint[] {
+/** The way is stretched to `lengthM`, so that both ways' cups coincide. Progress is of the whole walk. */
+export function* groundPointsOf(model: WalkModel, way: Way, lengthM: number): Work<GroundPoint[]> {
   const [towardX, towardY] = subtract(way.cup.placeM, way.ball.placeM);
   const toPuttRad = Math.atan2(towardX, towardY);
   const stretch = lengthM / lengthOf(way);
@@ -53,6 +54,7 @@ export function groundPointsOf(model: WalkModel, way: Way, lengthM: number): Gro
       const weight = (sweep * trustOf(spot, TOLERANCE_PX)) ** 2;
       points.push({ x, y, z: lensZ - dropM + abovePlaneM, weight, phoneRight });
     }
+    yield (index + 1) / model.strides.length;
   }
   return points;
 }

@@ -12,20 +12,31 @@ import type { RayPair, Stride } from './stride';
 export interface Place {
   positionM: Vector3;
   velocityMps: Vector3;
+  accelerationMps2: Vector3;
   /** Above the turf. */
   heightM: number;
+  /** Of the turf in view. */
+  grade: Point;
 }
 
-/** What is left unexplained between the camera's path and the accelerometer's. */
+/** How well the camera's path and the accelerometer's were matched. */
 export interface Misfit {
-  /** As a share of gravity: about how far "up" may be out. */
+  /** What is left over, as a share of gravity: about how far "up" may be out. */
   grade: number;
-  /** As a share of the walk's largest change of speed: about how far its size may be out. */
+  /** The same, as a share of the walk's largest change of speed: about how far its size may be out. */
   sizeShare: number;
+  /** How far the size may be out even so, as a share, because the walk changed speed too little. */
+  looseSizeShare: number;
 }
+
+/** One track's index in a key frame, and in the next. */
+type TrackLink = [number, number];
 
 export interface WalkModel {
   walk: Walk;
+  /** Whether the first guesses come from an earlier walk. */
+  isKnownPhone: boolean;
+  links: TrackLink[][];
   camera: Camera;
   sensors: Sensors;
   reckoning: Reckoning;
@@ -37,7 +48,7 @@ export interface WalkModel {
 }
 
 export function keyPoses({ walk, camera, reckoning }: WalkModel): Pose[] {
-  return walk.keyFrames.map(({ timeS }) => reckoning(timeS + camera.clockOffsetS));
+  return walk.keyFrames.map(({ timeS }) => reckoning.poseAt(timeS + camera.clockOffsetS));
 }
 
 export interface FollowedStride {
@@ -55,22 +66,37 @@ export function strideDurationS({ keyFrames }: Walk, index: number): number {
 
 export function raysAt(model: WalkModel, index: number, pixels: Point[]): LevelRay[] {
   const { walk, camera, reckoning, path } = model;
-  const travelPerS = scale(path[index].velocityMps, 1 / path[index].heightM);
-  const exposure = { timeS: walk.keyFrames[index].timeS, travelPerS };
+  const { velocityMps, accelerationMps2, heightM, grade } = path[index];
+  const exposure = {
+    timeS: walk.keyFrames[index].timeS,
+    travelPerS: scale(velocityMps, 1 / heightM),
+    travelPerS2: scale(accelerationMps2, 1 / heightM),
+    grade,
+  };
   return levelRays(pixels, exposure, walk.frame, camera, reckoning);
 }
 
-/** Gives the turf seen at both ends of any stride, or none where too little of it was followed. */
+/** For each stride, the tracks that its two key frames share. None where too little turf was followed. */
+export function linkTracks({ keyFrames }: Walk): TrackLink[][] {
+  return keyFrames.slice(1).map(({ tracks, turnRad }, index) => {
+    const shared = sharedTracks(keyFrames[index].tracks, tracks);
+    return turnRad === null || shared.length < LEAST_FOLLOWED ? [] : shared;
+  });
+}
+
+/** Gives the turf seen at both ends of any stride. It is twice as quick when asked for them in order. */
 export function rayPairsOf(model: WalkModel): (index: number) => RayPair[] {
-  const { keyFrames } = model.walk;
-  const rays: LevelRay[][] = [];
-  const raysOf = (index: number): LevelRay[] =>
-    (rays[index] ??= raysAt(model, index, keyFrames[index].tracks));
+  let latest = { index: -1, rays: [] as LevelRay[] };
+  function raysOf(index: number): LevelRay[] {
+    if (index !== latest.index) {
+      latest = { index, rays: raysAt(model, index, model.walk.keyFrames[index].tracks) };
+    }
+    return latest.rays;
+  }
 
   return (index) => {
-    const shared = sharedTracks(keyFrames[index].tracks, keyFrames[index + 1].tracks);
-    if (keyFrames[index + 1].turnRad === null || shared.length < LEAST_FOLLOWED) return [];
-    const [before, after] = [raysOf(index), raysOf(index + 1)];
-    return shared.map((indices) => ({ a: before[indices[0]], b: after[indices[1]] }));
+    const before = raysOf(index);
+    const after = raysOf(index + 1);
+    return model.links[index].map((link) => ({ a: before[link[0]], b: after[link[1]] }));
   };
 }

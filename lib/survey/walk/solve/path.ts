@@ -3,10 +3,10 @@
  * The reckoning, less its drift against the nearby strides, gives the velocity at each key frame and
  * carries the path across any stride that was lost.
  */
-import { meanPoint } from '@/lib/maths/point';
 import { add, addScaled, scale, subtract } from '@/lib/maths/vector';
 import type { Point, Vector3 } from '@/types/geometry';
-import { keyPoses, raysAt, strideDurationS, type Place, type WalkModel } from './model';
+import { keyPoses, strideDurationS, type Place, type WalkModel } from './model';
+import type { Stride } from './stride';
 
 /** Long enough to smooth out a stabiliser, and short enough for the drift to be steady. */
 const DRIFT_SPAN_S = 0.7;
@@ -62,9 +62,9 @@ function driftsMps(model: WalkModel, reckonedMovesM: Vector3[]): Vector3[] {
 }
 
 /** Two strides' planes differ a little. They are joined where the turf is, not under the lens. */
-function heightRatio(model: WalkModel, keyIndex: number, before: Point, after: Point): number {
-  const [ray] = raysAt(model, keyIndex, [meanPoint(model.walk.keyFrames[keyIndex].tracks)]);
-  return (1 + after.x * ray.x + after.y * ray.y) / (1 + before.x * ray.x + before.y * ray.y);
+function heightRatio(gradeBefore: Point, { grade, middle }: Stride): number {
+  const nearnessOn = ({ x, y }: Point): number => 1 + x * middle.x + y * middle.y;
+  return nearnessOn(grade) / nearnessOn(gradeBefore);
 }
 
 export function chainPath(model: WalkModel, startHeightM: number): Place[] {
@@ -73,20 +73,20 @@ export function chainPath(model: WalkModel, startHeightM: number): Place[] {
   const reckonedMovesM = changesOf(poses.map(({ positionM }) => positionM));
   const earlierDrifts = driftsMps(model, reckonedMovesM);
 
-  const path: Place[] = [{ positionM: [0, 0, 0], velocityMps: [0, 0, 0], heightM: startHeightM }];
-  let grade: Point = { x: 0, y: 0 };
+  const path: Place[] = [{ ...model.path[0], heightM: startHeightM }];
   strides.forEach((stride, index) => {
     const place = path[index];
     const moveM = stride
       ? scale(stride.move, place.heightM)
       : addScaled(reckonedMovesM[index], earlierDrifts[index], strideDurationS(walk, index));
-    grade = stride?.grade ?? grade;
+    const { grade } = stride ?? place;
     const next = strides[index + 1];
     const heightM = place.heightM + moveM[2] - grade.x * moveM[0] - grade.y * moveM[1];
     path.push({
       ...place,
       positionM: add(place.positionM, moveM),
-      heightM: next ? heightM * heightRatio(model, index + 1, grade, next.grade) : heightM,
+      heightM: next ? heightM * heightRatio(grade, next) : heightM,
+      grade,
     });
   });
 
@@ -94,5 +94,6 @@ export function chainPath(model: WalkModel, startHeightM: number): Place[] {
   return path.map((place, index) => ({
     ...place,
     velocityMps: add(poses[index].velocityMps, drifts[index]),
+    accelerationMps2: poses[index].accelerationMps2,
   }));
 }

@@ -30,16 +30,31 @@ export interface Sensors {
   lensPlaceM: Vector3;
 }
 
-export interface Pose {
+export interface Facing {
   attitude: Rotation;
-  positionM: Vector3;
-  velocityMps: Vector3;
   /** About the phone's axes, with older turning forgotten as a stabiliser forgets it. */
   recentTurnRad: Vector3;
 }
 
-/** The lens's pose at any time on the sensors' clock. */
-export type Reckoning = (timeS: number) => Pose;
+interface Travel {
+  positionM: Vector3;
+  velocityMps: Vector3;
+  accelerationMps2: Vector3;
+}
+
+export type Pose = Facing & Travel;
+
+/** The lens at any time on the sensors' clock. */
+export interface Reckoning {
+  facingAt(timeS: number): Facing;
+  poseAt(timeS: number): Pose;
+}
+
+/** The accelerometer at one sample, whose offsets have been taken out. */
+interface Moment extends Travel {
+  sample: MotionSample;
+  facing: Facing;
+}
 
 export function guessSensors(samples: MotionSample[], known: WalkCalibration | null): Sensors {
   const first = samples.filter(({ timeS }) => timeS - samples[0].timeS < FIRST_GUESS_S);
@@ -51,47 +66,85 @@ export function guessSensors(samples: MotionSample[], known: WalkCalibration | n
   };
 }
 
-function advance(pose: Pose, from: MotionSample, to: MotionSample): Pose {
-  const stepS = to.timeS - from.timeS;
-  const attitude = advanceAttitude(pose.attitude, from, to);
-  const force = mix(rotate(pose.attitude, from.forceMps2), rotate(attitude, to.forceMps2), 0.5);
-  const velocityMps = addScaled(pose.velocityMps, subtract(force, GRAVITY), stepS);
-  const remembered = scale(pose.recentTurnRad, Math.exp(-stepS / STABILISER_LEAK_S));
+function withoutOffsets(sample: MotionSample, sensors: Sensors): MotionSample {
   return {
-    attitude,
-    positionM: addScaled(pose.positionM, add(pose.velocityMps, velocityMps), stepS / 2),
-    velocityMps,
+    timeS: sample.timeS,
+    forceMps2: subtract(sample.forceMps2, sensors.forceOffsetMps2),
+    rateRadPerS: subtract(sample.rateRadPerS, sensors.rateOffsetRadPerS),
+  };
+}
+
+function accelerationOf({ forceMps2 }: MotionSample, attitude: Rotation): Vector3 {
+  return subtract(rotate(attitude, forceMps2), GRAVITY);
+}
+
+function firstMoment(sample: MotionSample, attitude: Rotation): Moment {
+  return {
+    sample,
+    facing: { attitude, recentTurnRad: [0, 0, 0] },
+    accelerationMps2: accelerationOf(sample, attitude),
+    positionM: [0, 0, 0],
+    velocityMps: [0, 0, 0],
+  };
+}
+
+function turnOn({ sample: from, facing }: Moment, to: MotionSample): Facing {
+  const stepS = to.timeS - from.timeS;
+  const remembered = scale(facing.recentTurnRad, Math.exp(-stepS / STABILISER_LEAK_S));
+  return {
+    attitude: advanceAttitude(facing.attitude, from, to),
     recentTurnRad: addScaled(remembered, add(from.rateRadPerS, to.rateRadPerS), stepS / 2),
   };
 }
 
-/** Needs two samples or more. */
-export function* reckon(rawSamples: MotionSample[], sensors: Sensors): Work<Reckoning> {
-  const samples = rawSamples.map(({ timeS, forceMps2, rateRadPerS }) => ({
-    timeS,
-    forceMps2: subtract(forceMps2, sensors.forceOffsetMps2),
-    rateRadPerS: subtract(rateRadPerS, sensors.rateOffsetRadPerS),
-  }));
-  const zero: Vector3 = [0, 0, 0];
-  const poses: Pose[] = [
-    { attitude: sensors.startAttitude, positionM: zero, velocityMps: zero, recentTurnRad: zero },
-  ];
-  for (let index = 1; index < samples.length; index++) {
-    poses.push(advance(poses[index - 1], samples[index - 1], samples[index]));
-    if (index % SAMPLES_PER_PAUSE === 0) yield index / samples.length;
-  }
-  const stepStartsS = samples.slice(0, -1).map(({ timeS }) => timeS);
+function moveOn(last: Moment, sample: MotionSample): Moment {
+  const halfStepS = (sample.timeS - last.sample.timeS) / 2;
+  const facing = turnOn(last, sample);
+  const accelerationMps2 = accelerationOf(sample, facing.attitude);
+  const bothAccelerations = add(last.accelerationMps2, accelerationMps2);
+  const velocityMps = addScaled(last.velocityMps, bothAccelerations, halfStepS);
+  const positionM = addScaled(last.positionM, add(last.velocityMps, velocityMps), halfStepS);
+  return { sample, facing, accelerationMps2, positionM, velocityMps };
+}
 
-  return (timeS) => {
+function reckoningFrom(moments: Moment[], lensPlaceM: Vector3): Reckoning {
+  const stepStartsS = moments.slice(0, -1).map(({ sample }) => sample.timeS);
+
+  /** The last moment before a time, and the sample that the sensors would have given at that time. */
+  function stepTo(timeS: number): { last: Moment; sample: MotionSample } {
     const index = lastAtOrBefore(stepStartsS, timeS);
-    const before = samples[index];
-    const after = samples[index + 1];
+    const before = moments[index].sample;
+    const after = moments[index + 1].sample;
     const share = clamp((timeS - before.timeS) / (after.timeS - before.timeS), 0, 1);
     const rateRadPerS = mix(before.rateRadPerS, after.rateRadPerS, share);
-    const pose = advance(poses[index], before, { timeS, forceMps2: before.forceMps2, rateRadPerS });
-    const swingMps = cross(rateRadPerS, sensors.lensPlaceM);
-    pose.positionM = add(pose.positionM, rotate(pose.attitude, sensors.lensPlaceM));
-    pose.velocityMps = add(pose.velocityMps, rotate(pose.attitude, swingMps));
-    return pose;
+    return { last: moments[index], sample: { timeS, forceMps2: before.forceMps2, rateRadPerS } };
+  }
+
+  return {
+    facingAt(timeS) {
+      const { last, sample } = stepTo(timeS);
+      return turnOn(last, sample);
+    },
+    poseAt(timeS) {
+      const { last, sample } = stepTo(timeS);
+      const { facing, positionM, velocityMps, accelerationMps2 } = moveOn(last, sample);
+      const swingMps = cross(sample.rateRadPerS, lensPlaceM);
+      return {
+        ...facing,
+        positionM: add(positionM, rotate(facing.attitude, lensPlaceM)),
+        velocityMps: add(velocityMps, rotate(facing.attitude, swingMps)),
+        accelerationMps2,
+      };
+    },
   };
+}
+
+/** Needs two samples or more. */
+export function* reckon(samples: MotionSample[], sensors: Sensors): Work<Reckoning> {
+  const moments = [firstMoment(withoutOffsets(samples[0], sensors), sensors.startAttitude)];
+  for (let index = 1; index < samples.length; index++) {
+    moments.push(moveOn(moments[index - 1], withoutOffsets(samples[index], sensors)));
+    if (index % SAMPLES_PER_PAUSE === 0) yield index / samples.length;
+  }
+  return reckoningFrom(moments, sensors.lensPlaceM);
 }

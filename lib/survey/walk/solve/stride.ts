@@ -10,6 +10,7 @@
  */
 import { median } from 'simple-statistics';
 import { LeastSquares } from '@/lib/maths/leastSquares';
+import { meanPoint } from '@/lib/maths/point';
 import { add } from '@/lib/maths/vector';
 import type { Point, Vector3 } from '@/types/geometry';
 import type { LevelRay } from './camera';
@@ -31,6 +32,8 @@ export interface Stride {
   /** The turn that the gyroscope missed. It is near zero when the camera is known well. */
   yawRad: number;
   grade: Point;
+  /** The level ray to the middle of its turf, from the first of its key frames. */
+  middle: Point;
 }
 
 /** One spot of turf, as two neighbouring key frames saw it. */
@@ -101,13 +104,14 @@ function improve(stride: Stride, pairs: RayPair[], tolerancePx: number): Stride 
   if (!changes) return stride;
   const [moveX, moveY, moveZ, yawRad, gradeX, gradeY] = changes;
   return {
+    ...stride,
     move: add(stride.move, [moveX, moveY, moveZ]),
     yawRad: stride.yawRad + yawRad,
     grade: { x: stride.grade.x + gradeX, y: stride.grade.y + gradeY },
   };
 }
 
-function guessStride(pairs: RayPair[]): Stride {
+function guessStride(pairs: RayPair[]): Omit<Stride, 'middle'> {
   const moveX = median(pairs.map(({ a, b }) => a.x - b.x));
   const moveY = median(pairs.map(({ a, b }) => a.y - b.y));
   return { move: [moveX, moveY, 0], yawRad: 0, grade: { x: 0, y: 0 } };
@@ -115,8 +119,9 @@ function guessStride(pairs: RayPair[]): Stride {
 
 /** A few Gauss-Newton steps, from the stride's earlier fit if it has one. */
 export function fitStride(pairs: RayPair[], earlier: Stride | null): Stride {
+  const middle = meanPoint(pairs.map(({ a }) => a));
   return (earlier ? [TOLERANCE_PX] : FIRST_TOLERANCES_PX).reduce(
     (stride, tolerancePx) => improve(stride, pairs, tolerancePx),
-    earlier ?? guessStride(pairs),
+    { ...(earlier ?? guessStride(pairs)), middle },
   );
 }

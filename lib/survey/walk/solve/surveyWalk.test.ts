@@ -3,7 +3,9 @@ import { gradeAt, planePutt, PUTTS } from '@/dev/simulator/green';
 import { Random } from '@/dev/simulator/random';
 import { simulateWalk } from '@/dev/simulator/simulateWalk';
 import { isTooCloseToCall } from '@/lib/format/readWords';
+import { rotate, rotationBy } from '@/lib/maths/rotation';
 import { solvePutt } from '@/lib/putt/solvePutt';
+import { lensOf, pixelToRay, rayToPixel } from '@/lib/vision/lens';
 import { surveyWalk } from './surveyWalk';
 
 const PUTT = planePutt(2, 2, -1);
@@ -20,6 +22,30 @@ function blurred(walk) {
   const random = new Random(1);
   const roughen = ({ id, x, y }) => ({ id, x: x + random.normal(0.3), y: y + random.normal(0.3) });
   return withKeyFrames(walk, ({ tracks }) => ({ tracks: tracks.map(roughen) }));
+}
+
+/** The sensors' readings, had their axes been turned by `angleRad` about the phone's y. */
+function withSensorsTurned({ samples, ...walk }, angleRad) {
+  const turn = rotationBy([0, angleRad, 0]);
+  const turned = samples.map(({ timeS, forceMps2, rateRadPerS }) => ({
+    timeS,
+    forceMps2: rotate(turn, forceMps2),
+    rateRadPerS: rotate(turn, rateRadPerS),
+  }));
+  return { ...walk, samples: turned };
+}
+
+/** The same walk with the whole phone turned, camera and all. */
+function withPhoneTurned(walk, angleRad) {
+  const lens = lensOf(walk.frame);
+  const turn = rotationBy([0, angleRad, 0]);
+  const move = (seen) =>
+    seen && { ...seen, ...rayToPixel(rotate(turn, pixelToRay(seen, lens)), lens) };
+  return withKeyFrames(withSensorsTurned(walk, angleRad), ({ tracks, ball, cup }) => ({
+    tracks: tracks.map(move),
+    ball: move(ball),
+    cup: move(cup),
+  }));
 }
 
 function meanOf({ samples }, field) {
@@ -116,6 +142,12 @@ describe('the doubt grows, and still holds the truth,', () => {
     expectHonest(survey);
   });
 
+  test('when the phone is held 20° off flat', () => {
+    const survey = surveyOf(withPhoneTurned(walk, 0.35));
+    expect(survey.doubt.sideGradePct).toBeGreaterThan(2.5 * clean.doubt.sideGradePct);
+    expectHonest(survey);
+  });
+
   test('when blur makes the tracks rough', () => {
     const survey = surveyOf(blurred(walk));
     expect(survey.doubt.sideGradePct).toBeGreaterThan(1.5 * clean.doubt.sideGradePct);
@@ -134,17 +166,21 @@ describe('a read at the cup', () => {
   });
 
   test('allows for a camera that sits 1° askew of the sensors', () => {
-    const skew = ([x, y, z]) => [x + 0.0175 * z, y, z - 0.0175 * x];
-    const skewed = ({ samples, ...rest }) => ({
-      ...rest,
-      samples: samples.map(({ timeS, forceMps2, rateRadPerS }) => ({
-        timeS,
-        forceMps2: skew(forceMps2),
-        rateRadPerS: skew(rateRadPerS),
-      })),
-    });
+    const skewed = (anyWalk) => withSensorsTurned(anyWalk, 0.0175);
     const survey = surveyOf(skewed(walkOut), outcomeOf(skewed(walk)).value.calibration);
     expect(Math.abs(meanOf(survey, 'gradeXPct') + 1.5)).toBeLessThan(0.25);
+  });
+
+  test('measures the length to 1.5% through a stabiliser', () => {
+    const stabilised = simulateWalk('walkOut', { putt: planePutt(3, 2), hasStabiliser: true });
+    expect(Math.abs(surveyOf(stabilised, calibration).lengthM - 3)).toBeLessThan(0.045);
+  });
+
+  test('is refused when Mark and Hole were both tapped in full stride', () => {
+    const startS = walkOut.keyFrames[0].timeS;
+    const keyFrames = walkOut.keyFrames.filter(({ timeS }) => Math.abs(timeS - startS - 2.7) < 1.1);
+    const inStride = { ...walkOut, keyFrames, holeIndex: keyFrames.length - 1 };
+    expect(outcomeOf(inStride, calibration)).toEqual({ ok: false, problem: 'unreadable' });
   });
 
   test('learns nothing from a rough walk', () => {

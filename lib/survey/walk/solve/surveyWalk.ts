@@ -8,7 +8,7 @@ import { SAMPLE_SPACING_M, type Walk } from '../walk';
 import { doubtOf, KNOWN_PHONE_PCT, uncancelledShare } from './doubt';
 import { lengthOf, waysOf, type Way } from './ends';
 import { fitWalk } from './fitWalk';
-import { groundPointsOf } from './ground';
+import { groundPointsOf, type GroundPoint } from './ground';
 import { calibrationOf, findFalseGrade, withoutFalseGrade } from './learn';
 import type { WalkModel } from './model';
 import { fitStation, gradeAt, meanStation, type Station } from './stations';
@@ -24,6 +24,8 @@ const LANES_M = [-0.3, 0, 0.3];
 const MOST_UNCANCELLED = 0.5;
 /** As much as a usual green's whole slope. Such a survey says nothing, and is not worth a read. */
 const MOST_DOUBT_PCT = 2;
+/** Starts and stops give the size. Without them it is looser than this, and the pace would mislead. */
+const MOST_LOOSE_SIZE_SHARE = 0.05;
 
 export type SurveyFault = LengthProblem | 'notTurned' | 'unreadable';
 
@@ -44,11 +46,8 @@ function samplesAt(station: Station): SlopeSample[] {
 
 /** From ball to cup, the stations that the ways have at each place. Unseen places are left out. */
 function* mapGround(model: WalkModel, ways: Way[], lengthM: number): Work<Station[][]> {
-  const grounds = yield* asPart(
-    mapInSteps(ways, (way) => groundPointsOf(model, way, lengthM)),
-    0,
-    0.3,
-  );
+  const grounds: GroundPoint[][] = [];
+  for (const way of ways) grounds.push(yield* asPart(groundPointsOf(model, way, lengthM), 0, 0.3));
   const stepCount = Math.round(lengthM / SAMPLE_SPACING_M);
   const places = Array.from({ length: stepCount + 1 }, (_, step) => (lengthM * step) / stepCount);
   const rowAt = (y: number): Station[] => grounds.flatMap((points) => fitStation(points, y) ?? []);
@@ -62,7 +61,9 @@ export function* surveyWalk(
   known: WalkCalibration | null,
 ): Work<Outcome<WalkSurvey, SurveyFault>> {
   const model = yield* asPart(fitWalk(walk, known), 0, FIT_SHARE);
-  if (!model) return { ok: false, problem: 'unreadable' };
+  if (!model || model.misfit.looseSizeShare > MOST_LOOSE_SIZE_SHARE) {
+    return { ok: false, problem: 'unreadable' };
+  }
 
   const ways = waysOf(model);
   const lengthM = mean(ways.map(lengthOf));
