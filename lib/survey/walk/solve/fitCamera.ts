@@ -26,6 +26,10 @@ import { mapInSteps, type Work } from './work';
 /** As a share of each spread. */
 const NUDGE = 0.01;
 
+/** Directions from a spot's sweep. */
+const ALONG_RAD = 0;
+const ACROSS_RAD = Math.PI / 2;
+
 /** In camera heights. The ground's shape does not show in so short a move, so all of a misfit counts. */
 const STANDSTILL_MOVE = 0.03;
 /** A larger yaw is trusted less, since in a quick turn it is the gyroscope's own error. */
@@ -68,23 +72,21 @@ function evidenceOf(stride: Stride, pairs: RayPair[], nudged: RayPair[][]): Leas
   const fit = startStrideFit(stride, nudged.length);
   const yawSpreadRad = Math.hypot(YAW_NOISE_RAD, stride.yawRad / 2);
   fit.holdNear(YAW_UNKNOWN, -stride.yawRad, (TRACK_NOISE_PX / yawSpreadRad) ** 2);
-  const countsAlong = isStandstill(stride);
+  const directionsRad = isStandstill(stride) ? [ACROSS_RAD, ALONG_RAD] : [ACROSS_RAD];
 
   pairs.forEach((pair, index) => {
     const spot = spotOf(pair, stride);
     const others = nudged.map((otherPairs) => spotOf(otherPairs[index], stride));
 
-    function addMisfitToward(x: number, y: number, weight: number): void {
+    const sweepRad = Math.atan2(spot.sweepY, spot.sweepX);
+    for (const fromSweepRad of directionsRad) {
+      const x = Math.cos(sweepRad + fromSweepRad);
+      const y = Math.sin(sweepRad + fromSweepRad);
       const terms = strideTerms(pair, spot, x, y);
       const misfit = spot.misfitX * x + spot.misfitY * y;
       for (const other of others) terms.push(misfit - other.misfitX * x - other.misfitY * y);
-      fit.addEquation(terms, misfit, weight);
+      fit.addEquation(terms, misfit, trustOf(spot, TOLERANCE_PX));
     }
-
-    const trust = trustOf(spot, TOLERANCE_PX);
-    const sweepRad = Math.atan2(spot.sweepY, spot.sweepX);
-    addMisfitToward(-Math.sin(sweepRad), Math.cos(sweepRad), trust);
-    if (countsAlong) addMisfitToward(Math.cos(sweepRad), Math.sin(sweepRad), trust);
   });
   return fit;
 }

@@ -31,14 +31,15 @@ const NEW_PHONE_ROUNDS = [FIRST, ROUGH, ROUGH, FINE, LAST];
 /** A camera that an earlier walk measured needs little but its clock set. */
 const KNOWN_PHONE_ROUNDS = [FIRST, FINE, LAST];
 
-/** A key frame with fewer tracks than this has none to spare. */
-const PLENTY_OF_TRACKS = 40;
+/** A stride with fewer tracks than this has none to spare. */
+const PLENTY_OF_TRACKS = 24;
 
-function withHalfTheTracks(walk: Walk): Walk {
-  const keyFrames = walk.keyFrames.map(({ tracks, ...keyFrame }) => ({
-    ...keyFrame,
-    tracks: tracks.length < PLENTY_OF_TRACKS ? tracks : tracks.filter(({ id }) => id % 2 === 0),
-  }));
+function withHalfTheTracks(walk: Walk, links: WalkModel['links']): Walk {
+  const keyFrames = walk.keyFrames.map((keyFrame, index) => {
+    const eitherSide = links.slice(Math.max(0, index - 1), index + 1);
+    if (eitherSide.some(({ length }) => length < PLENTY_OF_TRACKS)) return keyFrame;
+    return { ...keyFrame, tracks: keyFrame.tracks.filter(({ id }) => id % 2 === 0) };
+  });
   return { ...walk, keyFrames };
 }
 
@@ -80,12 +81,14 @@ export function* fitWalk(walk: Walk, known: WalkCalibration | null): Work<WalkMo
   const rounds = known ? KNOWN_PHONE_ROUNDS : NEW_PHONE_ROUNDS;
   const shareBefore = (round: number): number => (round + 1) / (rounds.length + 1);
 
-  const guess = yield* asPart(guessModel(withHalfTheTracks(walk), known), 0, shareBefore(0) / 2);
+  const links = linkTracks(walk);
+  const roughWalk = withHalfTheTracks(walk, links);
+  const guess = yield* asPart(guessModel(roughWalk, known), 0, shareBefore(0) / 2);
   const model = { ...guess };
   yield* asPart(retracePath(model), shareBefore(0) / 2, shareBefore(0));
 
   function* improve({ isRough, fitsCamera }: Round): Work<boolean> {
-    if (!isRough && model.walk !== walk) Object.assign(model, { walk, links: linkTracks(walk) });
+    if (!isRough) Object.assign(model, { walk, links });
     const fit = yield* asPart(fitSensors(model, guess.sensors), 0, 0.1);
     if (!fit) return false;
     if (fitsCamera) {
