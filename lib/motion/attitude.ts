@@ -7,7 +7,7 @@ import { add, scale } from '@/lib/maths/vector';
 import type { Rotation, Vector3 } from '@/types/geometry';
 import type { MotionSample } from '@/types/motion';
 
-export const UP: Vector3 = [0, 0, 1];
+const UP: Vector3 = [0, 0, 1];
 
 /** The attitude of a still phone that feels this force. Its heading is arbitrary. */
 export function attitudeAtRest(forceMps2: Vector3): Rotation {
