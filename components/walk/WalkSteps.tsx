@@ -11,11 +11,9 @@ import { useAppSelector } from '@/store/hooks';
 import { TargetRing } from './TargetRing';
 import type { LiveWalk } from './useWalk';
 import { WalkControls } from './WalkControls';
+import { WALK_FRAME_SIZE } from './walkFrameSize';
 import { WalkStrip } from './WalkStrip';
 import { READ_NOW_DETAIL, STEP_WORDS, WARNINGS } from './walkWords';
-
-/** 4:3 sees the most turf either side of the line, and the tracker has no use for more pixels. */
-const FRAME_SIZE = { width: 640, height: 480 };
 
 interface Props {
   live: LiveWalk;
@@ -45,7 +43,7 @@ export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): Reac
   return (
     <CameraScreen
       job={walkJob}
-      frameSize={FRAME_SIZE}
+      frameSize={WALK_FRAME_SIZE}
       onReport={live.takeReport}
       isFocusLocked={step !== 'mark'}
       onFailure={() => live.fail('cameraFailed')}

@@ -6,6 +6,7 @@ import { BottomPanel } from '@/components/camera/BottomPanel';
 import { Prompt } from '@/components/camera/Prompt';
 import { Shutter } from '@/components/camera/Shutter';
 import { Tool } from '@/components/camera/Tool';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { PALETTES } from '@/components/ui/theme';
 import { copyFrames } from './copyFrames';
 import { Recorder } from './Recorder';
@@ -23,13 +24,14 @@ interface Props {
 /** Leads one recording, from its first cue to saving it. Nothing is kept of one that ends early. */
 export function RecordScreen({ kind, stimpFt, shelf, onEnd }: Props): ReactNode {
   const { camera, device, motion, now } = useServices();
-  const { title, frameSize, cues } = SCRIPTS[kind];
+  const { title, filming, cues } = SCRIPTS[kind];
   const [cueIndex, setCueIndex] = useState(0);
   const [recorder] = useState(() => {
     const name = `${format(now(), 'yyyy-MM-dd-HHmmss')}-${kind}`;
     return new Recorder(shelf, name, { kind, platform: device.platform, stimpFt });
   });
   const cue = cues[cueIndex];
+  const hasStarted = cueIndex > 0;
 
   useEffect(() => device.keepAwake(), [device]);
   useEffect(() => motion.subscribe((event) => recorder.takeEvent(event)), [motion, recorder]);
@@ -59,23 +61,25 @@ export function RecordScreen({ kind, stimpFt, shelf, onEnd }: Props): ReactNode 
 
   return (
     <View style={styles.page}>
-      {frameSize && (
+      {filming && (
         <camera.View
-          frameSize={frameSize}
-          job={cueIndex > 0 ? copyFrames : undefined}
-          isFocusLocked={cueIndex > 0}
-          isUnderexposed={kind === 'roll'}
+          frameSize={filming.frameSize}
+          job={hasStarted ? copyFrames : undefined}
+          isFocusLocked={hasStarted && filming.isFocusLocked}
+          isUnderexposed={filming.isUnderexposed}
           onReport={(report) => attempt(() => recorder.takeFrame(report))}
           onError={abandon}
         />
       )}
       <BottomPanel
         controls={
-          <Shutter
-            label={cue.button}
-            onPress={() => attempt(finishCue)}
-            left={<Tool icon="trash-outline" label="Discard" onPress={abandon} />}
-          />
+          <DoubleTapGuard step={`cue-${cueIndex}`}>
+            <Shutter
+              label={cue.button}
+              onPress={() => attempt(finishCue)}
+              left={<Tool icon="trash-outline" label="Discard" onPress={abandon} />}
+            />
+          </DoubleTapGuard>
         }
       >
         <Prompt

@@ -39,7 +39,7 @@ export class Recorder {
     this.shelf.append(this.name, 'frames.gray', pixels);
     const frames = this.recording.camera?.frames ?? [];
     frames.push({ timestamp: timeS * FRAME_TICKS_PER_S[this.recording.platform], arrivedAt });
-    // Intrinsics move with the focus, and the latest are those after it was locked.
+    // Intrinsics move with the focus, and the latest are those after it has settled.
     this.recording.camera = { width, height, intrinsics, frames };
   }
 

@@ -28,7 +28,7 @@ export function RecorderSection({ shelf, lastError, onRecord }: Props): ReactNod
   async function record(kind: RecordedKind): Promise<void> {
     const motionAccess = await motion.requestAccess();
     if (motionAccess !== 'granted') throw new Error(`The motion sensors are ${motionAccess}.`);
-    const cameraAccess = SCRIPTS[kind].frameSize ? await camera.requestAccess() : 'granted';
+    const cameraAccess = SCRIPTS[kind].filming ? await camera.requestAccess() : 'granted';
     if (cameraAccess !== 'granted') throw new Error(`The camera is ${cameraAccess}.`);
     onRecord(kind);
   }

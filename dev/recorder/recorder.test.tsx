@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createStore } from '@/store/createStore';
@@ -32,6 +32,7 @@ async function startRecording(title, setup = {}) {
   render(<PhoneTools services={standIns} store={createStore(standIns)} shelf={shelf} />);
   await press('Dev tools');
   await press(title);
+  return standIns;
 }
 
 async function doThenPress(step, button) {
@@ -44,7 +45,7 @@ async function recordBriefRoll(setup, onFrame = (_frame) => {}) {
   await pass(0.1);
   await press('Start');
   const stop = simulator.onFrame(onFrame);
-  await pass(0.2);
+  await pass(0.5);
   stop();
   await press('Save');
 }
@@ -89,8 +90,23 @@ test.each(['ios', 'android'])('on %s, frames play back as they were filmed', asy
     onTap: () => {},
     onFrame: (frame) => played.push({ ...frame, pixels: frame.pixels.slice() }),
   });
-  expect(played).toHaveLength(6);
+  expect(played).toHaveLength(15);
   expect(played).toEqual(filmed);
+});
+
+test('a roll is filmed with the focus free, as the app films it', async () => {
+  const { camera } = await startRecording('Roll', { frameScale: 0.05 });
+  await pass(0.1);
+  await press('Start');
+  expect(screen.UNSAFE_getByType(camera.View).props.isFocusLocked).toBeFalsy();
+});
+
+test('a double tap doesn’t skip a cue', async () => {
+  await startRecording('Level read');
+  await pass(1);
+  await press('Next');
+  fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  expect(screen.getByText('Level read, 2 of 7')).toBeOnTheScreen();
 });
 
 test('a saved recording’s files can be shared', async () => {

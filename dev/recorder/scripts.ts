@@ -1,3 +1,4 @@
+import { WALK_FRAME_SIZE } from '@/components/walk/walkFrameSize';
 import type { Size } from '@/types/geometry';
 import type { Tap } from '../replay/recording';
 
@@ -11,7 +12,7 @@ interface Cue {
 interface Script {
   title: string;
   /** What the app itself asks the camera for. A level read films nothing. */
-  frameSize: Size | null;
+  filming: { frameSize?: Size; isFocusLocked?: boolean; isUnderexposed?: boolean } | null;
   /** Filming starts after the first. The last saves the recording. */
   cues: Cue[];
 }
@@ -27,7 +28,7 @@ export type RecordedKind = 'walk' | 'level' | 'roll';
 export const SCRIPTS: Record<RecordedKind, Script> = {
   walk: {
     title: 'Walk',
-    frameSize: { width: 640, height: 480 },
+    filming: { frameSize: WALK_FRAME_SIZE, isFocusLocked: true },
     cues: [
       { words: 'Hold the phone flat over the ball, top edge to the cup.', button: 'Start' },
       { words: 'Keep it still for two seconds.', button: 'Mark', tap: 'mark' },
@@ -42,7 +43,7 @@ export const SCRIPTS: Record<RecordedKind, Script> = {
   },
   level: {
     title: 'Level read',
-    frameSize: null,
+    filming: null,
     cues: [
       {
         ...HALF_TURN,
@@ -66,7 +67,7 @@ export const SCRIPTS: Record<RecordedKind, Script> = {
   },
   roll: {
     title: 'Roll',
-    frameSize: { width: 1280, height: 720 },
+    filming: { isUnderexposed: true },
     cues: [
       {
         words: 'Hold the phone upright behind the ball, with its whole run in view.',
