@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { phoneServices } from '@/phone/services';
 import { Root } from '@/Root';
@@ -6,6 +7,8 @@ import { createStore } from '@/store/createStore';
 import { FakeBilling } from './billing.fake';
 import { PhoneTools } from './panel/PhoneTools';
 import { phoneShelf } from './recorder/phoneShelf';
+
+void SplashScreen.preventAutoHideAsync();
 
 // Kept outside the app's storage, so that a plan outlasts Delete all data as a real one does.
 const billingFile = new File(Paths.document, 'fake-billing.json');
