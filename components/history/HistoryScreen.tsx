@@ -7,9 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/components/ui/theme';
+import { formatDateTime } from '@/lib/format/dateTime';
 import { useAppSelector } from '@/store/hooks';
 import { DeleteReadSheet } from './DeleteReadSheet';
-import { ReadCard, readTime } from './ReadCard';
+import { ReadCard } from './ReadCard';
 
 export function HistoryScreen(): ReactNode {
   const reads = useAppSelector((state) => state.reads);
@@ -44,7 +45,7 @@ export function HistoryScreen(): ReactNode {
               <IconButton
                 icon="trash-outline"
                 tone="secondary"
-                label={`Delete the read of ${readTime(read)}`}
+                label={`Delete the read of ${formatDateTime(read.createdAt)}`}
                 onPress={() => setDeletingId(read.id)}
               />
             </View>

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE, themedStyles } from '@/components/ui/theme';
+import { counted } from '@/lib/rounds/words';
 import { selectActiveScorecard } from '@/store/rounds';
 import { NewRead } from './NewRead';
 import { RecentReads } from './RecentReads';
@@ -66,7 +67,7 @@ function Masthead(): ReactNode {
       {readsLeft !== null && (
         <Tappable accessibilityHint="Shows the plans" onPress={() => router.navigate('/paywall')}>
           <Text variant="hint" tone="accent" style={styles.readsLeft}>
-            {readsLeft === 1 ? '1 read left' : `${readsLeft} reads left`}
+            {`${counted(readsLeft, 'read')} left`}
           </Text>
         </Tappable>
       )}

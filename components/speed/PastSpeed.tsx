@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { ActionCard } from '@/components/ui/ActionCard';
+import { formatDateTime } from '@/lib/format/dateTime';
 import { PRESET_NAMES } from '@/lib/speed/stimp';
 import type { SpeedMeasurement } from '@/types/speed';
 import { useSetSpeed } from './useSetSpeed';
@@ -17,7 +17,7 @@ export function PastSpeed({ speed }: { speed: SpeedMeasurement }): ReactNode {
   return (
     <ActionCard
       title={describeMethod(speed)}
-      hint={format(speed.createdAt, 'd MMM yyyy, HH:mm')}
+      hint={formatDateTime(speed.createdAt)}
       value={`${speed.stimpFt} ft`}
       onPress={() => reuse(speed.stimpFt)}
     />
