@@ -81,10 +81,15 @@ test('locking the line does not cut the spoken read short', async () => {
   expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Line locked. Aim 29/));
 });
 
-test('the map is one tap away, and stops the camera and sensors', async () => {
-  const { standIns } = await openResult({ phone: BLIND });
+test('the map is one tap away', async () => {
+  await openResult({ phone: BLIND });
   await press('Show the map');
   expect(screen.getByLabelText(/Map of the putt/)).toBeOnTheScreen();
+});
+
+test('the map stops the camera and sensors', async () => {
+  const { standIns } = await openResult({ phone: BLIND });
+  await press('Show the map');
   expect(standIns.simulator).toMatchObject({ isCameraOn: false, areSensorsOn: false });
 });
 

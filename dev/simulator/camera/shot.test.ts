@@ -74,12 +74,16 @@ test('padding a frame leaves its picture as it was', () => {
   );
 });
 
-test('Android gives no intrinsics, and stamps frames on a clock of its own', () => {
+test('Android gives no intrinsics', () => {
+  expect(film('walk-mark', 0, { platform: 'android' }).frame.intrinsics).toBeNull();
+});
+
+test('Android stamps frames on a clock of its own', () => {
   const { frame, timeS } = film('walk-mark', 0, {
     platform: 'android',
     androidFrameClockAheadS: 500,
   });
-  expect(frame).toMatchObject({ intrinsics: null, timeS: timeS + 500 });
+  expect(frame.timeS).toBe(timeS + 500);
 });
 
 test('the lens is covered for just the time that was asked', () => {
