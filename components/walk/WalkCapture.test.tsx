@@ -38,24 +38,38 @@ function expectRefusal(store, title) {
 }
 
 describe('a phone’s first walk', () => {
-  test('gives the read in three taps, and measures the phone', async () => {
-    const { store, doStep } = await open();
-    await doStep('mark', 'Mark');
-    await doStep('out', 'Hole');
+  async function walkToCup() {
+    const walk = await open();
+    await walk.doStep('mark', 'Mark');
+    await walk.doStep('out', 'Hole');
+    return walk;
+  }
+
+  async function walkThereAndBack() {
+    const { store, doStep } = await walkToCup();
     await doStep('back', 'Done');
     await pass(0.1);
+    return store.getState();
+  }
 
-    const { reads, calibration } = store.getState();
+  test('gives the read in three taps', async () => {
+    const { reads } = await walkThereAndBack();
     expect(screen).toHavePathname(`/result/${reads[0].id}`);
     expect(Math.abs(reads[0].aimOffsetCm - TRUE_AIM_CM)).toBeLessThan(1.5);
+  });
+
+  test('measures the phone', async () => {
+    const { calibration } = await walkThereAndBack();
     expect(calibration.walk.camera.readoutS).toBeCloseTo(FLAWLESS.camera.readoutS, 2);
   });
 
-  test('counts a sample every 10 cm to the cup, and has no Read now there', async () => {
-    const { doStep } = await open();
-    await doStep('mark', 'Mark');
-    await doStep('out', 'Hole');
+  test('counts a sample every 10 cm to the cup', async () => {
+    await walkToCup();
     expect(screen.getByLabelText(/Slope samples so far: 1[0-3]/)).toBeOnTheScreen();
+  });
+
+  test('has no Read now at the cup', async () => {
+    await walkToCup();
     expect(screen.queryByRole('button', { name: 'Read now' })).toBeNull();
   });
 });
@@ -114,10 +128,15 @@ test('a double tap on Restart does not switch to the level read', async () => {
   expect(store.getState().settings.readMethod).toBe('walk');
 });
 
-test('the level read is one tap away, and is remembered', async () => {
-  const { store } = await open();
+test('the level read is one tap away', async () => {
+  await open();
   await press('Level read');
   expect(screen.getByTestId('step-level-calibrate-1')).toBeOnTheScreen();
+});
+
+test('choosing the level read is remembered', async () => {
+  const { store } = await open();
+  await press('Level read');
   expect(store.getState().settings.readMethod).toBe('level');
 });
 
