@@ -8,6 +8,7 @@ interface LevelWords {
   headline: string;
   title: string;
   detail: string;
+  brief?: string;
 }
 
 function calibrationWords({ phone, restCount }: LevelState): LevelWords {
@@ -18,6 +19,7 @@ function calibrationWords({ phone, restCount }: LevelState): LevelWords {
       headline: 'Calibrate',
       title: 'Lay the phone on the green',
       detail: 'Face up, in its case, anywhere smooth. Four short rests teach it true level, once.',
+      brief: 'Face up, in its case',
     };
   }
   const headline = `${restCount} of ${CALIBRATION_REST_COUNT}`;

@@ -49,6 +49,7 @@ function PlumbOverRead({ read }: { read: Read }): ReactNode {
         step="plumb"
         title={isUpright ? 'Hang the line over the ball' : 'Hold the phone upright'}
         detail="From behind the ball, see how the green leans against true vertical."
+        brief="It is true vertical"
       />
     </CameraScreen>
   );

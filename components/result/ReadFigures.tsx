@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatDistance, formatOffset } from '@/lib/format/distance';
 import {
   aimHeadline,
@@ -32,6 +33,9 @@ interface Props {
 /** The aim as the one large figure, over the rest of the read. A screen reader hears one sentence. */
 export function ReadFigures({ solution, isBrief, announcedFirst }: Props): ReactNode {
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
+  // Large text would hide the live view, whose own tags give the break and the pace.
+  const isAimAlone = isBrief && hasLargeText;
   const sentence = readSentence(solution, units);
   const warning = overrunWarning(solution, units);
   const isDoubtful = isTooCloseToCall(solution);
@@ -42,9 +46,11 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
   return (
     <View accessible aria-label={sentence} style={styles.figures}>
       <View>
-        <Text variant="caps" tone="secondary" centred>
-          Aim · {breakWords(solution)}
-        </Text>
+        {!isAimAlone && (
+          <Text variant="caps" tone="secondary" centred>
+            Aim · {breakWords(solution)}
+          </Text>
+        )}
         <Text variant={isDoubtful ? 'figure' : 'hero'} tone="accent" centred>
           {aimHeadline(solution, units)}
         </Text>
@@ -52,7 +58,7 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
           {aimRangeWords(solution, units)}
         </Text>
       </View>
-      {isBrief ? (
+      {isBrief && !isAimAlone && (
         <Row style={styles.brief}>
           <Text variant="row">
             Break {formatOffset(breakCm, units)} ({breakInOtherUnits})
@@ -61,7 +67,8 @@ export function ReadFigures({ solution, isBrief, announcedFirst }: Props): React
             {paceWords(solution, units)}
           </Text>
         </Row>
-      ) : (
+      )}
+      {!isBrief && (
         <Row>
           <FigureTile
             size="small"

@@ -4,7 +4,6 @@ import { Prompt } from '@/components/camera/Prompt';
 import { StatusPill } from '@/components/camera/StatusPill';
 import { StepCounter } from '@/components/camera/StepCounter';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { targetOf, type WalkStatus } from '@/lib/survey/walk/capture/walkInProgress';
 import { walkJob } from '@/lib/survey/walk/track/walkJob';
 import { useAppSelector } from '@/store/hooks';
@@ -38,7 +37,6 @@ export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): Reac
   const isPhoneKnown = useAppSelector(({ calibration }) => calibration.walk !== null);
   const canReadNow = isPhoneKnown && step === 'back';
   const detail = canReadNow ? READ_NOW_DETAIL : words.detail;
-  const hasLargeText = useHasLargeText();
 
   return (
     <CameraScreen
@@ -63,11 +61,7 @@ export function WalkSteps({ live, onRestart, onUseLevel, onClose }: Props): Reac
         />
       }
     >
-      <Prompt
-        step={`walk-${step}`}
-        title={words.title}
-        detail={hasLargeText ? words.brief : detail}
-      />
+      <Prompt step={`walk-${step}`} title={words.title} detail={detail} brief={words.brief} />
     </CameraScreen>
   );
 }

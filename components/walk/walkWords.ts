@@ -5,7 +5,6 @@ interface StepWords {
   number: number;
   title: string;
   detail: string;
-  /** One line, for large text, where the detail would cover the ring. */
   brief: string;
   shutter: string;
   seeking: string;
