@@ -20,7 +20,6 @@ export default defineConfig({
   },
   webServer: {
     command: `npm run dev -- --port ${port}`,
-    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     url,
     timeout: 180_000,
     reuseExistingServer: !process.env.CI,
