@@ -7,7 +7,7 @@ import { Prompt } from '@/components/camera/Prompt';
 import { Shutter } from '@/components/camera/Shutter';
 import { CaptureProblem } from '@/components/capture/CaptureProblem';
 import { MOTION_PROBLEMS } from '@/components/capture/motionProblems';
-import { isTooCloseToCall } from '@/lib/format/readWords';
+import { isTooCloseToCall } from '@/lib/putt/sureBreak';
 import { reads } from '@/store/collections';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectRead } from '@/store/reads';

@@ -13,13 +13,13 @@ import {
   aimRangeWords,
   breakWords,
   hillWords,
-  isTooCloseToCall,
   overrunWarning,
   paceWords,
   playsAsWords,
   readSentence,
   riseWords,
 } from '@/lib/format/readWords';
+import { isTooCloseToCall } from '@/lib/putt/sureBreak';
 import type { PuttSolution } from '@/types/read';
 
 interface Props {

@@ -1,6 +1,7 @@
 import { CUP_RADIUS_M } from '@/lib/constants';
 import { doubleBreakOf } from '@/lib/putt/doubleBreak';
 import { RUNAWAY_M } from '@/lib/putt/findLine';
+import { isTooCloseToCall } from '@/lib/putt/sureBreak';
 import type { PuttSolution, Read } from '@/types/read';
 import type { Units } from '@/types/settings';
 import { formatAside, formatDistance, formatOffset, spoken } from './distance';
@@ -10,11 +11,6 @@ type Aim = Pick<Read, 'aimOffsetCm' | 'aimRangeCm' | 'breakDir'>;
 const SHORTEST_STROKE_M = 0.1;
 const LONGEST_GOOD_OVERRUN_M = 0.45;
 const LEVEL_WITHIN_GRADE = 0.003;
-
-/** True where the range covers both sides of the cup's centre, so that no side can be named. */
-export function isTooCloseToCall({ aimOffsetCm, aimRangeCm }: Omit<Aim, 'breakDir'>): boolean {
-  return aimRangeCm > Math.abs(aimOffsetCm);
-}
 
 /** "29 cm right", or "centre" where the figure would be zero. */
 export function formatAimPoint(offsetCm: number, units: Units): string {

@@ -2,7 +2,7 @@ import { finishWork } from '@/dev/replay/feedWalk';
 import { gradeAt, planePutt, PUTTS } from '@/dev/simulator/green';
 import { Random } from '@/dev/simulator/random';
 import { simulateWalk } from '@/dev/simulator/simulateWalk';
-import { isTooCloseToCall } from '@/lib/format/readWords';
+import { isTooCloseToCall } from '@/lib/putt/sureBreak';
 import { rotate, rotationBy } from '@/lib/maths/rotation';
 import { solvePutt } from '@/lib/putt/solvePutt';
 import { lensOf, pixelToRay, rayToPixel } from '@/lib/vision/lens';
